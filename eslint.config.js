@@ -19,7 +19,7 @@ const ALLOWED_IMPORTS = {
 const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
   target: `src/features/${feature}`,
   from: 'src/features',
-  except: [feature, 'common'],
+  except: [...new Set([feature, 'common'])],
 }));
 
 const importZones = [
