@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import { use } from 'react';
+
+import { App } from '@/App';
+
+import { createPreviewServices } from './createPreviewServices';
+
+const servicesPromise = createPreviewServices();
+
+function Preview() {
+  return <App services={use(servicesPromise)} />;
+}
+
+registerRootComponent(Preview);
