@@ -7,7 +7,8 @@ import { html, type HtmlValue, type SafeHtml } from '../html';
 import type { DocumentLabels } from '../labels';
 import { getPageBreakClass, renderParagraph } from './text';
 
-// Rows are blocks, because iOS splits table rows across pages. Column widths are therefore calculated here.
+// Rows are blocks, because iOS splits table rows across pages. Column widths are therefore calculated here,
+// and each row reads as quantity × unit price, since the column headings do not repeat on later pages.
 
 const CHARACTER_WIDTH_PIXELS = 7.6;
 const MIN_COLUMN_WIDTH_PIXELS = 84;
@@ -37,6 +38,7 @@ function renderRow(
         ${tags.map((tag) => html`<span class="secondary">· ${tag}</span> `)}
       </div>
       <div class="quantity">${formatNumber(lineItem.quantity, quote.documentLocale)} ${lineItem.unit}</div>
+      <div class="multiplication-sign">×</div>
       <div class="unit-price">${unitPrice}</div>
       <div class="amount">${amount}</div>
     </div>
@@ -68,6 +70,7 @@ function renderTable(
       <div class="columns column-headings label">
         <div class="name">${title}</div>
         <div class="quantity">${labels.quantity}</div>
+        <div class="multiplication-sign"></div>
         <div class="unit-price">${labels.unitPrice}</div>
         <div class="amount">${labels.amount}</div>
       </div>

@@ -14,7 +14,7 @@ export function createBaseStylesheet({ fill, textOnFill, tint, accent }: BrandPa
 body {
   background: #fff; color: var(--text); overflow-wrap: anywhere;
   font: 12px/1.45 -apple-system, Roboto, Inter, 'Segoe UI', Arial, sans-serif;
-  font-variant-ligatures: none;
+  font-variant-ligatures: none; text-rendering: geometricPrecision;
 }
 .verbatim { white-space: pre-wrap; }
 .strong { font-weight: 600; }
@@ -28,12 +28,12 @@ h3.label { padding-bottom: 3px; }
 
 header { display: flex; align-items: flex-start; gap: 28px; }
 .company { flex: 1; }
-.brand { display: flex; align-items: center; gap: 12px; }
-.brand:not(:empty) + .company-details { margin-top: 10px; }
+.brand { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; }
+.brand + .company-details { margin-top: 8px; }
 .logo { flex: none; max-width: 170px; max-height: 56px; object-fit: contain; }
-.company-name { font-size: 19px; font-weight: 700; line-height: 1.2; }
+.company-name { flex: 1 1 200px; padding-top: 3px; font-size: 19px; font-weight: 700; line-height: 1.2; }
 .company-details { font-size: 11px; }
-.reference { max-width: 48%; text-align: right; }
+.company + .reference { min-width: min-content; max-width: 40%; text-align: right; }
 h1 { font-size: 28px; line-height: 1.1; margin-bottom: 4px; white-space: nowrap; }
 
 .overview { display: flex; gap: 28px; margin-top: 22px; }
@@ -46,18 +46,19 @@ h2 { margin-top: 20px; font-size: 16px; font-weight: 600; line-height: 1.3; brea
 h2 + .line-items { margin-top: 8px; }
 .columns { display: flex; align-items: baseline; gap: 12px; break-inside: avoid; break-after: avoid; }
 .columns:last-child { break-after: auto; }
-.column-headings { padding: 8px var(--row-padding); }
-.line-item { padding: 8px var(--row-padding); border-bottom: 1px solid var(--border); }
+.column-headings { padding: 7px var(--row-padding); }
+.line-item { padding: 7px var(--row-padding); border-bottom: 1px solid var(--border); }
 .name { flex: 1; }
 .quantity { width: 84px; text-align: right; }
 .unit-price, .amount { flex: none; text-align: right; white-space: nowrap; }
 .columns .unit-price { min-width: var(--unit-price-width); }
+.multiplication-sign { width: 8px; margin: 0 -14px 0 4px; color: var(--secondary-text); }
 .columns .amount { min-width: var(--amount-width); }
 .description { max-width: 66%; margin-top: 1px; font-size: 11px; }
 
 .summary { display: flex; flex-direction: row-reverse; align-items: flex-start; gap: 36px; padding-top: 10px; }
 .totals { flex: none; min-width: 44%; max-width: 72%; }
-.total-row { display: flex; justify-content: space-between; align-items: baseline; gap: 24px; padding: 4px var(--row-padding); }
+.total-row { display: flex; justify-content: space-between; align-items: baseline; gap: 24px; padding: 3px var(--row-padding); }
 .total { margin: 5px 0; padding-top: 8px; padding-bottom: 8px; font-size: 15px; font-weight: 700; white-space: nowrap; }
 .total:last-child { margin-bottom: 0; }
 .total ~ .tax, .total ~ .secondTax { color: var(--secondary-text); }

@@ -9,6 +9,6 @@ h2 { margin-top: 26px; }
 .column-headings { border-bottom: 1px solid var(--border); }
 .total { padding-bottom: 2px; border-top: 1px solid var(--text); font-size: 18px; font-weight: 600; }
 .total .amount { color: var(--accent); }
-.text-section .label { color: var(--text); font-weight: 600; }
+.text-section .label, .optional-group .label .name { color: var(--text); font-weight: 600; }
 .footer { text-align: left; }
 `;
