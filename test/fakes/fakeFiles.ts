@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 
+import { assertSafeFileName } from '@/device/assertSafeFileName';
 import type { FileService, PickedFile, TextFile } from '@/device/files';
 
 export interface FakeFiles extends FileService {
@@ -20,6 +21,7 @@ export function createFakeFiles(platform = 'ios'): FakeFiles {
   let nextPickedFile: PickedFile | null = null;
 
   function assertWritable(fileName: string) {
+    assertSafeFileName(fileName);
     if (files.failsOnWrite) throw new Error(`No space left on device: ${fileName}`);
   }
 

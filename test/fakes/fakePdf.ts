@@ -1,3 +1,4 @@
+import { assertSafeFileName } from '@/device/assertSafeFileName';
 import type { PdfRequest, PdfService } from '@/device/pdf';
 
 export interface FakePdf extends PdfService {
@@ -16,6 +17,7 @@ export function createFakePdf(platform = 'ios'): FakePdf {
     pageMarginMode: platform === 'ios' ? 'native' : 'css',
 
     async createPdf(request) {
+      assertSafeFileName(request.fileName);
       pdf.requests.push(request);
       if (pdf.createOutcome === 'failed') throw new Error(`Rendering failed for ${request.fileName}`);
       if (pdf.createOutcome === 'pending') return new Promise(() => {});

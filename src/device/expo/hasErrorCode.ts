@@ -1,0 +1,4 @@
+/** Expo modules identify a native exception by the `code` property of the rejection. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}
