@@ -1,9 +1,8 @@
+import type { DeviceServices } from '@/device/DeviceServices';
 import { Asset } from 'expo-asset';
 import { clear } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
-
-import type { DeviceServices } from '@/device/DeviceServices';
 
 import { version } from '../package.json';
 import { injectFaults } from './injectFaults';

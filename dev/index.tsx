@@ -1,7 +1,6 @@
+import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { use } from 'react';
-
-import { App } from '@/App';
 
 import { createPreviewServices } from './createPreviewServices';
 

@@ -1,6 +1,5 @@
-import type { CSSProperties } from 'react';
-
 import type { DatePickerProps } from '@/device/views';
+import type { CSSProperties } from 'react';
 
 export function BrowserDatePicker({ value, accessibilityLabel, onChange, onDismiss }: DatePickerProps) {
   return (

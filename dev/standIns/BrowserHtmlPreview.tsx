@@ -1,7 +1,6 @@
+import type { HtmlPreviewProps } from '@/device/views';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import type { HtmlPreviewProps } from '@/device/views';
 
 const VIEWPORT_WIDTH_PATTERN = /<meta name="viewport" content="[^"]*?\bwidth=([\d.]+)/;
 

@@ -1,7 +1,6 @@
+import type { DatabaseFileService } from '@/device/database';
 import { del, get, set } from 'idb-keyval';
 import type { Database, SqlJsStatic } from 'sql.js';
-
-import type { DatabaseFileService } from '@/device/database';
 
 import { createSqlJsConnection } from '../sqlJsConnection';
 import { getNextTransactionState, isWriteStatement } from '../sqlStatements';

@@ -1,6 +1,5 @@
-import { del, get, set } from 'idb-keyval';
-
 import type { FileService } from '@/device/files';
+import { del, get, set } from 'idb-keyval';
 
 import { chooseFile } from './chooseFile';
 import { addExportedFile } from './exportedFiles';

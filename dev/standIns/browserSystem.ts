@@ -1,6 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Clock, DeviceLocale, LinkService } from '@/device/system';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A browser reports no currency. Other regions get the app's default. */
 const CURRENCY_BY_REGION: Record<string, string> = {

@@ -3,7 +3,7 @@ import type { SqlJsStatic } from 'sql.js';
 import type { DatabaseFileService } from '@/device/database';
 
 import { createSqlJsConnection } from '../../dev/sqlJsConnection';
-import { isWriteStatement } from '../../dev/sqlStatements';
+import { getNextTransactionState, isWriteStatement } from '../../dev/sqlStatements';
 
 export interface FakeDatabaseFile extends DatabaseFileService {
   failsOnOpen: boolean;
@@ -18,6 +18,13 @@ export interface FakeDatabaseFile extends DatabaseFileService {
 /** The data outlives its connections, so a test restarts the app by rendering it again with the same fake. */
 export function createFakeDatabaseFile(sqlJs: SqlJsStatic): FakeDatabaseFile {
   let database = new sqlJs.Database();
+  let isInTransaction = false;
+
+  function exportCommittedData() {
+    if (isInTransaction) database.run('ROLLBACK');
+    isInTransaction = false;
+    return database.export();
+  }
 
   const databaseFile: FakeDatabaseFile = {
     failsOnOpen: false,
@@ -29,8 +36,9 @@ export function createFakeDatabaseFile(sqlJs: SqlJsStatic): FakeDatabaseFile {
     async open() {
       if (databaseFile.failsOnOpen) throw new Error('file is not a database');
       // A new instance has default pragmas and no uncommitted changes, like a file opened after a restart.
-      database = new sqlJs.Database(database.export());
-      const connection = createSqlJsConnection(database);
+      database = new sqlJs.Database(exportCommittedData());
+      const openedDatabase = database;
+      const connection = createSqlJsConnection(openedDatabase);
       let isClosed = false;
       return {
         async executeSql(sql, parameters) {
@@ -39,7 +47,9 @@ export function createFakeDatabaseFile(sqlJs: SqlJsStatic): FakeDatabaseFile {
             throw new Error(`disk I/O error: ${sql}`);
           }
           databaseFile.executedStatements.push(sql);
-          return connection.executeSql(sql, parameters);
+          const rows = connection.executeSql(sql, parameters);
+          if (openedDatabase === database) isInTransaction = getNextTransactionState(sql, isInTransaction);
+          return rows;
         },
         async close() {
           isClosed = true;
@@ -50,7 +60,7 @@ export function createFakeDatabaseFile(sqlJs: SqlJsStatic): FakeDatabaseFile {
     exportCopy: async () => 'file:///cache/exports/quotefold.db',
 
     async replace() {
-      databaseFile.replacedFiles.push(database.export());
+      databaseFile.replacedFiles.push(exportCommittedData());
       database = new sqlJs.Database();
       databaseFile.failsOnOpen = false;
     },

@@ -5,6 +5,7 @@ import { createExpoDeviceServices } from './createExpoDeviceServices';
 import { IosDatePicker } from './IosDatePicker';
 import { version } from '../../../package.json';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
