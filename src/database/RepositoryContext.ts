@@ -3,7 +3,7 @@ import { isNull } from 'drizzle-orm';
 import type { DeviceServices } from '@/device/DeviceServices';
 import { getCalendarDate } from '@/domain/calendar';
 
-import type { Database, Operation } from './Database';
+import type { Database, Operation, Session } from './Database';
 import { backupState } from './schema';
 
 type ContextServices = Pick<DeviceServices, 'files' | 'clock' | 'ids'>;
@@ -13,6 +13,14 @@ export interface RepositoryContext extends Database, ContextServices {
   runChange<Result>(operation: Operation<Result>): Promise<Result>;
   getTimestamp(): string;
   getToday(): string;
+}
+
+/** Notes that the data now differs from the last backup. */
+export async function recordChange(session: Session, timestamp: string): Promise<void> {
+  await session
+    .update(backupState)
+    .set({ firstChangeAt: timestamp })
+    .where(isNull(backupState.firstChangeAt));
 }
 
 export function createRepositoryContext(
@@ -30,10 +38,7 @@ export function createRepositoryContext(
     runChange: (operation) =>
       database.runTransaction(async (session) => {
         const result = await operation(session);
-        await session
-          .update(backupState)
-          .set({ firstChangeAt: getTimestamp() })
-          .where(isNull(backupState.firstChangeAt));
+        await recordChange(session, getTimestamp());
         return result;
       }),
   };

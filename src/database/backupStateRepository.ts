@@ -1,5 +1,6 @@
 import { countDaysBetween, getCalendarDate } from '@/domain/calendar';
 
+import type { Session } from './Database';
 import type { RepositoryContext } from './RepositoryContext';
 import { backupState } from './schema';
 
@@ -13,6 +14,12 @@ export interface BackupState {
   canUndoRestore: boolean;
   /** The time of the restore that can be undone. */
   restoredAt: string | null;
+}
+
+export async function selectBackupStateRow(session: Session): Promise<typeof backupState.$inferSelect> {
+  const [row] = await session.select().from(backupState);
+  if (!row) throw new Error('The backup_state table has no row');
+  return row;
 }
 
 export function createBackupStateRepository(context: RepositoryContext) {
@@ -31,9 +38,8 @@ export function createBackupStateRepository(context: RepositoryContext) {
     /** Returns what Settings and the Dashboard's reminder show. */
     getBackupState: (): Promise<BackupState> =>
       context.runQuery(async (session) => {
-        const [row] = await session.select().from(backupState);
-        if (!row) throw new Error('The backup_state table has no row');
-        const { lastBackupAt, firstChangeAt, reminderDismissedAt, restoredAt } = row;
+        const { lastBackupAt, firstChangeAt, reminderDismissedAt, restoredAt } =
+          await selectBackupStateRow(session);
         const hasChangesSinceBackup = firstChangeAt !== null;
         return {
           lastBackupAt,

@@ -5,7 +5,7 @@ import { formatQuoteNumber } from '@/domain/quoteNumber';
 
 import type { Session } from './Database';
 import { readLogo, runLogoChange } from './logoFiles';
-import type { RepositoryContext } from './RepositoryContext';
+import { recordChange, type RepositoryContext } from './RepositoryContext';
 import { company, quotes } from './schema';
 import { parseInput } from './validation';
 
@@ -49,7 +49,11 @@ export function createCompanyRepository(context: RepositoryContext) {
     getLogoBase64: (): Promise<string | null> => context.runQuery((session) => readLogo(context, session)),
 
     /** Replaces the logo, or removes it for null. A failure keeps the previous logo. */
-    setLogo: (pngBase64: string | null): Promise<void> => runLogoChange(context, async () => pngBase64),
+    setLogo: (pngBase64: string | null): Promise<void> =>
+      runLogoChange(context, async (session) => {
+        await recordChange(session, context.getTimestamp());
+        return pngBase64;
+      }),
 
     /** Returns the number that a quote issued on `issueDate` would get, without using it up. */
     peekNextQuoteNumber: (issueDate: string): Promise<string> =>

@@ -1,6 +1,6 @@
-import { company } from './schema';
 import type { Operation, Session } from './Database';
 import type { RepositoryContext } from './RepositoryContext';
+import { company } from './schema';
 
 async function selectLogoPath(session: Session): Promise<string | null> {
   const [row] = await session.select({ logoPath: company.logoPath }).from(company);
@@ -33,7 +33,7 @@ export async function runLogoChange(
   const newLogoPath = `logo-${context.ids.createId()}.png`;
   let unusedLogoPath: string | null = newLogoPath;
   try {
-    unusedLogoPath = await context.runChange(async (session) => {
+    unusedLogoPath = await context.runTransaction(async (session) => {
       const previousLogoPath = await selectLogoPath(session);
       const logoBase64 = await operation(session);
       if (logoBase64 !== null) await context.files.writeDocument(newLogoPath, logoBase64);

@@ -7,18 +7,22 @@ export class DuplicateNameError extends RuleError {}
 
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+/** Bounds the recursion on a deeply nested file. */
+const MAX_SCHEMA_DEPTH = 8;
 
 /** Removes NUL, which truncates text on iOS, and unpaired surrogates, which UTF-8 cannot encode. */
 export function sanitizeText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '');
 }
 
-/** Returns a copy of JSON-like `value` with `sanitizeText` applied to every string. */
-export function sanitizeValue(value: unknown): unknown {
+/** Returns a copy of JSON-like `value` with `sanitizeText` applied to every string that a schema can reach. */
+export function sanitizeValue(value: unknown, depth = 0): unknown {
   if (typeof value === 'string') return sanitizeText(value);
-  if (Array.isArray(value)) return value.map(sanitizeValue);
-  if (typeof value !== 'object' || value === null) return value;
-  return Object.fromEntries(Object.entries(value).map(([key, field]) => [key, sanitizeValue(field)]));
+  if (typeof value !== 'object' || value === null || depth > MAX_SCHEMA_DEPTH) return value;
+  if (Array.isArray(value)) return value.map((item) => sanitizeValue(item, depth + 1));
+  const copy: Record<string, unknown> = { ...value };
+  for (const key of Object.keys(copy)) copy[key] = sanitizeValue(copy[key], depth + 1);
+  return copy;
 }
 
 /** Returns the sanitized and trimmed `input`, or throws a RuleError with the first issue's message. */
