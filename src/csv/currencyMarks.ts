@@ -18,8 +18,8 @@ const SYMBOLS_BY_CURRENCY: Record<CurrencyCode, string[]> = {
   MXN: ['$', 'MX$'],
 };
 /** Three capitals or a currency sign, which may name a currency that the app does not have. */
-const CURRENCY_LIKE_TEXT = /^[A-Z]{3}$|^[A-Z]{0,2}\p{Sc}$/u;
-const TAX_ABBREVIATION = /^(VAT|GST|HST|TTC|TVA|IVA|NET|TAX|PVP|RRP|INC|FEE|PER)$/;
+const CURRENCY_LIKE_TEXT = /^[A-Z]{3}$|^[A-Z]{0,2}\p{Sc}$|^(zł|Kč|lei)$/u;
+const PRICE_QUALIFIER = /^(VAT|GST|HST|TTC|TVA|IVA|NET|TAX|PVP|RRP|INC|EXC|SQM|DAY)$/;
 
 const currenciesByMark = new Map<string, CurrencyCode[]>();
 for (const currency of CURRENCY_CODES) {
@@ -36,7 +36,7 @@ export function listCurrenciesForMark(mark: string): CurrencyCode[] {
 
 export function isCurrencyMark(text: string): boolean {
   return (
-    listCurrenciesForMark(text).length > 0 || (CURRENCY_LIKE_TEXT.test(text) && !TAX_ABBREVIATION.test(text))
+    listCurrenciesForMark(text).length > 0 || (CURRENCY_LIKE_TEXT.test(text) && !PRICE_QUALIFIER.test(text))
   );
 }
 

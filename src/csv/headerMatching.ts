@@ -13,6 +13,7 @@ export interface HeaderMatch {
 }
 
 const MAX_HEADER_LENGTH = 60;
+const UNPREFIXED_ADDRESS_INDEX = ADDRESS_PREFIXES.findIndex((prefixes) => prefixes.includes(''));
 const PARENTHESIZED_TEXT = /[([].*[)\]]/;
 /** A qualifier that makes "Phone (fax)" or "Price (cents)" another kind of column. */
 const EXCLUDING_QUALIFIER = /fax|cent|pence|minor|purchase|cost/i;
@@ -37,6 +38,7 @@ function buildMatchIndex(kind: CsvKind): Map<string, HeaderMatch> {
       for (const [addressIndex, prefixes] of prefixGroups.entries()) {
         prefixes
           .filter((prefix) => prefix !== '' || !synonym.includes('+'))
+          .filter((prefix) => !matchByKey.has(prefix + synonymKey))
           .forEach((prefix) => matchByKey.set(prefix + synonymKey, { role, rank, addressIndex }));
       }
     }
@@ -76,6 +78,18 @@ function matchColumn(header: string, sampleValue: string, kind: CsvKind): Header
   return isLineNumber ? { ...match, role: 'itemCode', rank: Number.MAX_SAFE_INTEGER } : match;
 }
 
+/** In "Billing address, City, Zip", the unprefixed columns belong to the billing address. */
+function mergeUnprefixedAddress(matches: (HeaderMatch | null)[]): (HeaderMatch | null)[] {
+  const streetIndexes = matches.flatMap((match) => (match?.role === 'street' ? match.addressIndex : []));
+  if (streetIndexes.length === 0 || streetIndexes.includes(UNPREFIXED_ADDRESS_INDEX)) {
+    return matches;
+  }
+  const addressIndex = Math.min(...streetIndexes);
+  return matches.map((match) =>
+    match?.addressIndex === UNPREFIXED_ADDRESS_INDEX ? { ...match, addressIndex } : match,
+  );
+}
+
 /** Matches a whole header row, where the other headers decide what "Name" and "Contact name" mean. */
 export function matchHeaders(
   headers: string[],
@@ -102,7 +116,7 @@ export function matchHeaders(
     return role;
   }
 
-  return matches.map(
-    (match, columnIndex) => match && { ...match, role: resolveRole(match.role, headers[columnIndex] ?? '') },
+  return mergeUnprefixedAddress(
+    matches.map((match, index) => match && { ...match, role: resolveRole(match.role, headers[index] ?? '') }),
   );
 }
