@@ -1,0 +1,22 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+interface ButtonRowProps {
+  children: ReactNode;
+}
+
+/** Buttons that share a row, and stack when their labels no longer fit. */
+export function ButtonRow({ children }: ButtonRowProps) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

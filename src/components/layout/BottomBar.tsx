@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, shadows, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+import { useScreenInsets } from './screenInsets';
+
+interface BottomBarProps {
+  bottomInset: number;
+  children: ReactNode;
+}
+
+export function BottomBar({ bottomInset, children }: BottomBarProps) {
+  const { colors } = useTheme();
+  const { paddingHorizontal } = useScreenInsets();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingHorizontal, paddingBottom: bottomInset + spacing.md, backgroundColor: colors.card },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.md,
+    // The overlap lets content scroll behind the rounded corners.
+    marginTop: -radii.sheet,
+    paddingTop: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.bar,
+  },
+});

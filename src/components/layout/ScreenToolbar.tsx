@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { useScreenInsets } from './screenInsets';
+
+interface ScreenToolbarProps {
+  children: ReactNode;
+}
+
+/** Search and filters, fixed above a list so that typing never remounts them. */
+export function ScreenToolbar({ children }: ScreenToolbarProps) {
+  const { paddingHorizontal } = useScreenInsets();
+  return <View style={[styles.toolbar, { paddingHorizontal }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});
