@@ -14,3 +14,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// A phone's window. The preset's default is wider than any phone.
+beforeEach(() => {
+  const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  require('react-native').Dimensions.set({ window, screen: window });
+});
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 5000 });

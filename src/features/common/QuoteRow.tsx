@@ -1,0 +1,88 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AmountText } from '@/components/AmountText';
+import { AppText } from '@/components/AppText';
+import { RowPressable } from '@/components/RowPressable';
+import type { QuoteSummary } from '@/domain/quoteSummary';
+import { joinNonEmpty } from '@/domain/formatting';
+import { useFormatters } from '@/hooks/useFormatters';
+import { spacing } from '@/theme/tokens';
+
+import { StatusPill } from './StatusPill';
+
+interface QuoteRowProps {
+  quote: QuoteSummary;
+  /** Leads with the title, for a list in which every quote has the same client. */
+  hidesClient?: boolean;
+  isHighlighted?: boolean;
+  onPress: (quoteId: string) => void;
+}
+
+export const QuoteRow = memo(function QuoteRow({
+  quote,
+  hidesClient,
+  isHighlighted,
+  onPress,
+}: QuoteRowProps) {
+  const { formatMoney, formatDate } = useFormatters();
+  const heading = hidesClient ? quote.title || 'Untitled' : quote.clientName || 'No client';
+  const subheading = hidesClient ? '' : quote.title;
+  const total = formatMoney(quote.totalMinor, quote.currency);
+  const validity = `Valid until ${formatDate(quote.validUntil)}`;
+
+  return (
+    <RowPressable
+      aria-label={joinNonEmpty(
+        [quote.number, heading, subheading, `${total} ${quote.currency}`, quote.status, validity],
+        ', ',
+      )}
+      isHighlighted={isHighlighted}
+      onPress={() => onPress(quote.id)}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <AppText weight="semibold" numberOfLines={1} style={styles.lineStart}>
+          {heading}
+        </AppText>
+        <View style={styles.total}>
+          <AmountText weight="semibold">{total}</AmountText>
+          <AppText variant="caption" color="secondaryText">
+            {quote.currency}
+          </AppText>
+        </View>
+      </View>
+      {subheading ? (
+        <AppText variant="small" color="secondaryText" numberOfLines={1}>
+          {subheading}
+        </AppText>
+      ) : null}
+      <View style={styles.line}>
+        <View style={[styles.lineStart, styles.details]}>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.number}>
+            {quote.number} ·
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {validity}
+          </AppText>
+        </View>
+        <StatusPill status={quote.status} />
+      </View>
+    </RowPressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  lineStart: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  number: { maxWidth: '100%' },
+});

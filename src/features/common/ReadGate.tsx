@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { ReadFallback } from '@/components/ReadFallback';
+import type { Read } from '@/hooks/useRead';
+
+interface ReadGateProps<Data> {
+  read: Read<Data | null>;
+  title: string;
+  onBack?: () => void;
+  children: (data: Data) => ReactElement;
+}
+
+/** Renders a screen once its data has loaded, and a loading, failed or deleted screen until then. */
+export function ReadGate<Data>({ read, title, onBack, children }: ReadGateProps<Data>) {
+  if (read.data !== undefined && read.data !== null) {
+    return children(read.data);
+  }
+  return (
+    <Screen title={title} onBack={onBack}>
+      <ScreenScrollView>
+        {read.data === null ? (
+          <EmptyState icon="trash-2" title="No longer here" message="This was deleted." />
+        ) : (
+          <ReadFallback read={read} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/layout/Screen';
+
+export function PackageEditorScreen() {
+  return <Screen title="PackageEditor">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/layout/Screen';
+
+export function ServiceEditorScreen() {
+  return <Screen title="ServiceEditor">{null}</Screen>;
+}

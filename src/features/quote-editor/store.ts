@@ -1,0 +1,5 @@
+import { configureStore } from '@reduxjs/toolkit';
+
+export function createAppStore() {
+  return configureStore({ reducer: () => null });
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/layout/Screen';
+
+export function DefaultsSettingsScreen() {
+  return <Screen title="DefaultsSettings">{null}</Screen>;
+}
