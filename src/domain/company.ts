@@ -78,6 +78,7 @@ function selectDocumentLocale({ languageCode, regionCode }: DeviceRegion): Docum
   return (
     DOCUMENT_LOCALES.find((locale) => locale === `${languageCode}-${regionCode}`) ??
     sameLanguageLocale ??
+    DOCUMENT_LOCALES.find((locale) => locale === `en-${regionCode}`) ??
     'en-GB'
   );
 }

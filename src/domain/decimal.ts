@@ -44,9 +44,15 @@ export function analyzeDecimal(text: string, decimalSeparator: DecimalSeparator 
   }
   const integerDigits = integerText.replace(/\D/g, '') || '0';
   const fractionDigits = fractionText.replace(/0+$/, '');
+  const magnitudeText = integerDigits + (fractionDigits ? `.${fractionDigits}` : '');
+  const magnitude = Number(magnitudeText);
+  if (!Number.isFinite(magnitude)) {
+    return { kind: 'invalid' };
+  }
   return {
     kind: 'valid',
-    canonicalText: sign + integerDigits + (fractionDigits ? `.${fractionDigits}` : ''),
+    // Negative zero would pass a minimum of 0 and then be formatted with a minus sign.
+    canonicalText: (magnitude === 0 ? '' : sign) + magnitudeText,
     decimalPlaceCount: fractionDigits.length,
   };
 }

@@ -25,7 +25,7 @@ export const LANGUAGE_NAMES: Record<DocumentLanguage, string> = {
   es: 'Spanish',
 };
 
-/** The first locale of each language is its fallback for other regions. */
+/** The first locale of each language but English is its fallback for other regions. */
 export const DOCUMENT_LOCALES = [
   'en-US',
   'en-GB',
