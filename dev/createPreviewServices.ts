@@ -3,8 +3,10 @@ import { Asset } from 'expo-asset';
 import { clear } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+import { z } from 'zod/v3';
 
 import { version } from '../package.json';
+import { loadDataset } from './datasets/loadDataset';
 import { injectFaults } from './injectFaults';
 import { createBrowserDatabaseFile } from './standIns/browserDatabaseFile';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
@@ -14,6 +16,8 @@ import { browserPdf } from './standIns/browserPdf';
 import { browserPhotos } from './standIns/browserPhotos';
 import { browserSharing } from './standIns/browserSharing';
 import { browserLinks, createShiftedClock, getBrowserLocale } from './standIns/browserSystem';
+
+const datasetNameSchema = z.enum(['empty', 'sample', 'large', 'longest']);
 
 /** Creates the browser stand-ins, with the data and faults that the page's query parameters select. */
 export async function createPreviewServices(): Promise<DeviceServices> {
@@ -36,9 +40,11 @@ export async function createPreviewServices(): Promise<DeviceServices> {
     HtmlPreview: BrowserHtmlPreview,
   };
 
-  const datasetName = url.searchParams.get('dataset');
-  if (datasetName !== null) {
+  if (url.searchParams.has('dataset')) {
+    const datasetName = datasetNameSchema.parse(url.searchParams.get('dataset'));
     await clear();
+    if (datasetName !== 'empty')
+      await databaseFile.runWithSingleSave(() => loadDataset(datasetName, services));
     // Without the parameter, a reload keeps the changes made since.
     url.searchParams.delete('dataset');
     history.replaceState(null, '', url);

@@ -29,11 +29,13 @@ const CODE_POINT_RANGES: [number, number][] = [
   [0x2248, 0x2265], // Comparison signs
 ];
 
-/** Default text shaping and tabular figures. Other features and their alternate glyphs are dropped. */
-const LAYOUT_FEATURES = ['ccmp', 'locl', 'kern', 'mark', 'mkmk', 'calt', 'tnum'];
-
-/** The license and its URL. */
-const LICENSE_NAME_IDS = [13, 14];
+const SUBSET_OPTIONS = {
+  // Default text shaping and tabular figures. Other features and their alternate glyphs are dropped.
+  keepFeatures: ['ccmp', 'locl', 'kern', 'mark', 'mkmk', 'calt', 'tnum'],
+  // The license and its URL.
+  preserveNameIds: [13, 14],
+  noHinting: true,
+};
 
 async function subsetFonts() {
   const characters = CODE_POINT_RANGES.flatMap(([first, last]) =>
@@ -42,11 +44,7 @@ async function subsetFonts() {
 
   for (const [styleName, weight] of Object.entries(SOURCE_WEIGHTS)) {
     const font = await readFile(`${SOURCE_DIRECTORY}/${weight}/Inter_${weight}.ttf`);
-    const subset = await subsetFont(font, characters, {
-      keepFeatures: LAYOUT_FEATURES,
-      preserveNameIds: LICENSE_NAME_IDS,
-      noHinting: true,
-    });
+    const subset = await subsetFont(font, characters, SUBSET_OPTIONS);
     await writeFile(`assets/fonts/Inter-${styleName}.ttf`, subset);
   }
   await copyFile(`${SOURCE_DIRECTORY}/LICENSE_FONT`, 'assets/fonts/OFL.txt');
