@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { use } from 'react';
 
 import { createPreviewServices } from './createPreviewServices';
+import './preview.css';
 
 const servicesPromise = createPreviewServices();
 
