@@ -36,7 +36,7 @@ export const companySchema = companyDetailsSchema.extend({
   brandColor: z
     .string()
     .trim()
-    .regex(/^#[0-9a-f]{6}$/i, 'Enter a colour such as #0F766E.'),
+    .regex(/^#[0-9a-f]{6}$/i, 'Enter a color such as #0F766E.'),
   defaultCurrency: currencySchema,
   defaultTaxName: shortTextSchema,
   defaultTaxRate: percentSchema,

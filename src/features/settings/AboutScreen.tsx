@@ -1,5 +1,55 @@
-import { Screen } from '@/components/layout/Screen';
+import { StyleSheet, View } from 'react-native';
 
-export function AboutScreen() {
-  return <Screen title="About">{null}</Screen>;
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Section } from '@/components/Section';
+import { useDeviceServices } from '@/hooks/useDeviceServices';
+import type { StackScreenProps } from '@/navigation/routes';
+import { spacing } from '@/theme/tokens';
+
+export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
+  const { appVersion } = useDeviceServices();
+  return (
+    <Screen title="About" onBack={navigation.goBack}>
+      <ScreenScrollView>
+        <View style={styles.identity}>
+          <IconTile icon="file" isSolid />
+          <AppText variant="metric" style={styles.name}>
+            Quotefold
+          </AppText>
+          <AppText color="secondaryText">Version {appVersion}</AppText>
+        </View>
+        <Section title="Privacy">
+          <Card isPadded>
+            <AppText weight="semibold">Your data stays on this device</AppText>
+            <AppText color="secondaryText">
+              Quotefold has no account, ads or tracking, and collects nothing. It works without the internet.
+            </AppText>
+            <AppText color="secondaryText">
+              Data leaves only in the files that you share, save or print. It is also left out of iCloud and
+              Android cloud backups, so keep a backup file of your own.
+            </AppText>
+          </Card>
+        </Section>
+        <Section title="Credits">
+          <Card isPadded>
+            <AppText variant="small" color="secondaryText">
+              Inter typeface by the Inter Project Authors, under the SIL Open Font License 1.1.
+            </AppText>
+            <AppText variant="small" color="secondaryText">
+              Feather icons by Cole Bemis, under the MIT License.
+            </AppText>
+          </Card>
+        </Section>
+      </ScreenScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingVertical: spacing.lg },
+  name: { marginTop: spacing.md },
+});

@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import { CompanyForm } from './company/CompanyForm';
+import { CompanyGate } from './CompanyGate';
 
 export function CompanySettingsScreen() {
-  return <Screen title="CompanySettings">{null}</Screen>;
+  return <CompanyGate title="Company" Form={CompanyForm} />;
 }

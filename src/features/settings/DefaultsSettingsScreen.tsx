@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import { CompanyGate } from './CompanyGate';
+import { DefaultsForm } from './defaults/DefaultsForm';
 
 export function DefaultsSettingsScreen() {
-  return <Screen title="DefaultsSettings">{null}</Screen>;
+  return <CompanyGate title="Defaults" Form={DefaultsForm} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import { CompanyGate } from './CompanyGate';
+import { NumberingForm } from './numbering/NumberingForm';
 
 export function NumberingSettingsScreen() {
-  return <Screen title="NumberingSettings">{null}</Screen>;
+  return <CompanyGate title="Numbering" Form={NumberingForm} />;
 }

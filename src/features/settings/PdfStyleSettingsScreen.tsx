@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import { CompanyGate } from './CompanyGate';
+import { PdfStyleForm } from './pdf-style/PdfStyleForm';
 
 export function PdfStyleSettingsScreen() {
-  return <Screen title="PdfStyleSettings">{null}</Screen>;
+  return <CompanyGate title="PDF style" Form={PdfStyleForm} />;
 }

@@ -1,5 +1,6 @@
-import { Screen } from '@/components/layout/Screen';
+import { CompanyGate } from './CompanyGate';
+import { TermsForm } from './terms/TermsForm';
 
 export function TermsSettingsScreen() {
-  return <Screen title="TermsSettings">{null}</Screen>;
+  return <CompanyGate title="Terms and conditions" Form={TermsForm} />;
 }

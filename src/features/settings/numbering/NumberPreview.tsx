@@ -1,0 +1,24 @@
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { formatQuoteNumber } from '@/domain/quoteNumber';
+import { useFormatters } from '@/hooks/useFormatters';
+
+interface NumberPreviewProps {
+  /** Undefined while a field is invalid. */
+  numbering: { numberFormat: string; nextSeq: number } | undefined;
+}
+
+export function NumberPreview({ numbering }: NumberPreviewProps) {
+  const { getToday } = useFormatters();
+  const number = numbering && formatQuoteNumber(numbering.numberFormat, getToday(), numbering.nextSeq);
+  return (
+    <Card isPadded>
+      <AppText variant="small" weight="semibold" color="secondaryText" align="center">
+        Your next quote
+      </AppText>
+      <AppText aria-live="polite" variant="metric" color={number ? 'accent' : 'secondaryText'} align="center">
+        {number ?? '—'}
+      </AppText>
+    </Card>
+  );
+}
