@@ -17,6 +17,8 @@ interface SelectableRowProps {
   accessibilityLabel?: string;
   isChecked: boolean;
   onPress: () => void;
+  /** Shown instead of the title and subtitle. */
+  children?: ReactNode;
 }
 
 export function SelectableRow({
@@ -27,6 +29,7 @@ export function SelectableRow({
   accessibilityLabel,
   isChecked,
   onPress,
+  children,
 }: SelectableRowProps) {
   const { colors } = useTheme();
   const markColors = isChecked
@@ -43,7 +46,7 @@ export function SelectableRow({
       <View style={[styles.mark, markColors]}>
         {isChecked && <Icon name="check" size={15} color="onPrimary" />}
       </View>
-      <RowText title={title} subtitle={subtitle} />
+      {children ?? <RowText title={title} subtitle={subtitle} />}
       {trailing}
     </RowPressable>
   );

@@ -111,6 +111,15 @@ export function createQuoteWrites(context: RepositoryContext) {
         return quote;
       }),
 
+    /** Moves a Draft's validity period to start on `issueDate`, and logs `edited`. */
+    changeIssueDate: (quoteId: string, issueDate: string): Promise<void> =>
+      context.runChange(async (session) => {
+        const quote = await requireQuote(session, quoteId);
+        assertEditable(quote);
+        await updateDraft(session, quote, { ...extractQuoteContent(quote), issueDate });
+        await logActivity(context, session, [{ quoteId, kind: 'edited' }]);
+      }),
+
     /** Creates a Draft with a new number, today's date and no response. Returns its id. */
     duplicateQuote: (sourceQuoteId: string): Promise<string> =>
       context.runChange(async (session) => {

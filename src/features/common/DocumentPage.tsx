@@ -9,15 +9,20 @@ interface DocumentPageProps {
   html: string;
   paperSize: PaperSize;
   accessibilityLabel: string;
+  /** Shows only the top of the page. */
+  isCropped?: boolean;
 }
 
+const CROPPED_ASPECT_RATIO = 1.1;
+
 /** The first page of a document, as wide as its parent. Touches pass through to the parent. */
-export function DocumentPage({ html, paperSize, accessibilityLabel }: DocumentPageProps) {
+export function DocumentPage({ html, paperSize, accessibilityLabel, isCropped }: DocumentPageProps) {
   const { colors } = useTheme();
   const { HtmlPreview } = useDeviceServices();
   const { width, height } = PAPER_DIMENSIONS[paperSize];
+  const aspectRatio = isCropped ? CROPPED_ASPECT_RATIO : width / height;
   return (
-    <Card style={{ aspectRatio: width / height, backgroundColor: colors.paper }}>
+    <Card style={{ aspectRatio, backgroundColor: colors.paper }}>
       <View style={StyleSheet.absoluteFill}>
         <HtmlPreview html={html} accessibilityLabel={accessibilityLabel} isInteractive={false} />
       </View>

@@ -1,8 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-
 import { useConfirmDiscard } from '@/components/sheets/promptContext';
-import { useStackNavigation } from '@/navigation/routes';
+
+import { useLeaveGuard } from './useLeaveGuard';
 
 /**
  * Asks before the back button, the iOS swipe or Android back discards unsaved changes.
@@ -10,24 +8,6 @@ import { useStackNavigation } from '@/navigation/routes';
  * `leaveScreen` navigates without asking, for use after a save.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => Promise<boolean>) {
-  const navigation = useStackNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const [departure, setDeparture] = useState<{ navigate: () => void }>();
-
-  function leaveScreen(navigate: () => void = navigation.goBack) {
-    setDeparture((currentDeparture) => currentDeparture ?? { navigate });
-  }
-
-  usePreventRemove(hasUnsavedChanges && !departure, async ({ data }) => {
-    if ((await confirmDiscard()) && (await (onDiscard?.() ?? true))) {
-      leaveScreen(() => navigation.dispatch(data.action));
-    }
-  });
-
-  // The native stack reads the guard from rendered state, so navigation has to follow the render that lifts it.
-  useEffect(() => {
-    departure?.navigate();
-  }, [departure]);
-
-  return { leaveScreen, isLeaving: departure !== undefined };
+  return useLeaveGuard(hasUnsavedChanges, async () => (await confirmDiscard()) && (onDiscard?.() ?? true));
 }

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AmountText } from '@/components/AmountText';
+import { AppText } from '@/components/AppText';
+import type { CurrencyCode } from '@/domain/currency';
+import { formatMoney, formatNumber, joinNonEmpty } from '@/domain/formatting';
+import type { LineItem } from '@/domain/lineItem';
+import { calculateLineTotal } from '@/domain/totals';
+import { spacing } from '@/theme/tokens';
+
+interface PricedLineTextProps {
+  name: string;
+  lineItem: LineItem;
+  currency: CurrencyCode;
+  locale: string;
+}
+
+/** A line as the client agrees to it, so none of its text is truncated. */
+export function PricedLineText({ name, lineItem, currency, locale }: PricedLineTextProps) {
+  const quantity = joinNonEmpty([formatNumber(lineItem.quantity, locale), lineItem.unit], ' ');
+  return (
+    <View style={styles.column}>
+      <View style={styles.heading}>
+        <AppText weight="semibold" style={styles.name}>
+          {name}
+        </AppText>
+        <AmountText weight="semibold">
+          {formatMoney(calculateLineTotal(lineItem), currency, locale)}
+        </AmountText>
+      </View>
+      <AppText variant="small" color="secondaryText">
+        {quantity} × {formatMoney(lineItem.unitPriceMinor, currency, locale)}
+      </AppText>
+      {lineItem.description ? (
+        <AppText variant="small" color="secondaryText">
+          {lineItem.description}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130, minWidth: 0 },
+});
