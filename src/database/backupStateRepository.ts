@@ -2,7 +2,7 @@ import { countDaysBetween, getCalendarDate } from '@/domain/calendar';
 
 import type { Session } from './Database';
 import type { RepositoryContext } from './RepositoryContext';
-import { backupState } from './schema';
+import { backupState, replacedBatches } from './schema';
 
 const REMINDER_DAY_COUNT = 30;
 
@@ -56,6 +56,13 @@ export function createBackupStateRepository(context: RepositoryContext) {
     /** Call once the user has saved or sent a backup file. */
     recordBackup: () =>
       updateState({ lastBackupAt: context.getTimestamp(), firstChangeAt: null, reminderDismissedAt: null }),
+
+    /** Drops the data that the last restore replaced, so that it cannot be undone. */
+    discardReplacedData: (): Promise<void> =>
+      context.runTransaction(async (session) => {
+        await session.delete(replacedBatches);
+        await session.update(backupState).set({ restoredAt: null });
+      }),
 
     /** Hides the reminder for 30 days. */
     dismissReminder: () => updateState({ reminderDismissedAt: context.getTimestamp() }),
