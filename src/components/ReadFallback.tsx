@@ -17,11 +17,7 @@ export function ReadFallback({ read }: ReadFallbackProps) {
     return <LoadingState />;
   }
   return (
-    <EmptyState
-      icon="alert-triangle"
-      title="Couldn’t load this"
-      message="Your data is unchanged. Try again in a moment."
-    >
+    <EmptyState icon="alert-triangle" title="Couldn’t load this" message="Your data is unchanged.">
       <Button label="Try again" icon="refresh-cw" onPress={read.retry} />
     </EmptyState>
   );
