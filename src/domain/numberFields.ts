@@ -115,3 +115,11 @@ export function formatMoneyInput(
     getFractionDigitCount(currency),
   );
 }
+
+/** Returns `field` with empty text read as 0. */
+export function treatEmptyAsZero(field: z.ZodType<number, z.ZodTypeDef, string>) {
+  return z
+    .string()
+    .transform((text) => text.trim() || '0')
+    .pipe(field);
+}

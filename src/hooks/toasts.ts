@@ -25,3 +25,7 @@ export function showSuccessToast(message: string, action?: ToastAction): void {
 export function showErrorToast(message: string): void {
   showToast(message, true);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { type DecimalSeparator, formatDecimalInput } from '@/domain/decimal';
-import { createPercentField } from '@/domain/numberFields';
+import { createPercentField, treatEmptyAsZero } from '@/domain/numberFields';
 import type { QuoteContent } from '@/domain/quote';
 import { shortTextSchema } from '@/domain/valueSchemas';
 
@@ -12,10 +12,7 @@ export type TaxSettings = Pick<
 
 /** A percentage field in which empty text means 0. */
 export function createOptionalPercentField(decimalSeparator: DecimalSeparator) {
-  return z
-    .string()
-    .transform((text) => text.trim() || '0')
-    .pipe(createPercentField(decimalSeparator));
+  return treatEmptyAsZero(createPercentField(decimalSeparator));
 }
 
 export function formatOptionalPercentInput(percent: number, decimalSeparator: DecimalSeparator): string {
