@@ -11,6 +11,8 @@ import { type PressHandler, useGuardedPress } from './useGuardedPress';
 interface TileProps {
   label: string;
   accessibilityLabel?: string;
+  /** Given, the tile is a filter that is on or off. Omitted, it is a button. */
+  isSelected?: boolean;
   /** Further presses are ignored until a returned promise settles. */
   onPress: PressHandler;
   /** An icon or a figure, shown above the label. */
@@ -20,18 +22,24 @@ interface TileProps {
 const MIN_TILE_WIDTH = 62;
 
 /** One of the equal cards in a TileRow. */
-export function Tile({ label, accessibilityLabel = label, onPress, children }: TileProps) {
+export function Tile({ label, accessibilityLabel = label, isSelected, onPress, children }: TileProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { handlePress } = useGuardedPress(onPress);
   const appearance = {
     flexBasis: MIN_TILE_WIDTH * fontScale,
-    backgroundColor: colors.card,
-    borderColor: colors.border,
+    backgroundColor: isSelected ? colors.accentTint : colors.card,
+    borderColor: isSelected ? colors.accent : colors.border,
   };
 
   return (
-    <ScalePressable aria-label={accessibilityLabel} onPress={handlePress} style={[styles.tile, appearance]}>
+    <ScalePressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={handlePress}
+      style={[styles.tile, appearance]}
+    >
       {children}
       <AppText variant="caption" weight="semibold" color="secondaryText" align="center">
         {label}

@@ -60,3 +60,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function joinNonEmpty(parts: (string | null | undefined | false)[], separator = ' · '): string {
   return parts.filter(Boolean).join(separator);
 }
+
+/** Formats a unit to follow a price: "per hr", but "each". An empty `unit` stays empty. */
+export function formatUnitLabel(unit: string): string {
+  return /^($|(each|ea|per)\b|\/)/i.test(unit) ? unit : `per ${unit}`;
+}

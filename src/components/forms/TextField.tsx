@@ -22,6 +22,8 @@ export interface TextFieldProps extends Pick<
   'value' | 'onChangeText' | 'placeholder' | 'autoFocus' | 'onSelectionChange'
 > {
   label: string;
+  /** Tells repeated fields apart. Defaults to `label`. */
+  accessibilityLabel?: string;
   kind?: FieldKind;
   hint?: string;
   error?: string;
@@ -51,6 +53,7 @@ function getReturnKeyProps(kindProps: TextInputProps, isLast: boolean): TextInpu
 
 export function TextField({
   label,
+  accessibilityLabel = label,
   kind = 'text',
   hint,
   error,
@@ -92,7 +95,7 @@ export function TextField({
           {...kindProps}
           {...getReturnKeyProps(kindProps, isLast)}
           {...inputProps}
-          aria-label={label}
+          aria-label={accessibilityLabel}
           accessibilityHint={error ?? hint}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

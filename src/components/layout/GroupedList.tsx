@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -16,6 +16,8 @@ interface GroupedListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   onEndReached?: () => void;
+  /** The list scrolls to the top when this changes, as for a new search or filter. */
+  scrollResetKey?: string;
 }
 
 /** The virtualized content of a Screen: rows inside cards. */
@@ -26,8 +28,14 @@ export function GroupedList<Item extends { id: string }>({
   header,
   footer,
   onEndReached,
+  scrollResetKey,
 }: GroupedListProps<Item>) {
   const insets = useScreenInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function isInSameSection(item: Item, otherItem: Item | undefined) {
     return otherItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(otherItem);
@@ -47,6 +55,7 @@ export function GroupedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderCell}

@@ -9,6 +9,7 @@ import {
 import { RuleError } from '@/domain/RuleError';
 
 import type { Session } from '../Database';
+import { hasRows } from '../hasRows';
 import type { RepositoryContext } from '../RepositoryContext';
 import { packageItems, packages, services } from '../schema';
 import { createContainsCondition, createSearchCondition } from '../search';
@@ -62,6 +63,12 @@ export function createPackageRepository(context: RepositoryContext) {
           session,
           createSearchCondition(searchText, (word) => createContainsCondition(packages.searchKey, word)),
         ),
+      ),
+
+    /** Reports whether any package exists. */
+    hasPackages: (): Promise<boolean> =>
+      context.runQuery(
+        (session) => hasRows(session, packages),
       ),
 
     /** Returns null if no package has `packageId`. */

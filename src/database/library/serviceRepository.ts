@@ -1,43 +1,33 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { createServiceImportKey } from '@/domain/importKeys';
 import {
-  type Category,
   type Service,
   type ServiceInput,
   serviceInputSchema,
   UNCATEGORIZED_NAME,
 } from '@/domain/library';
-import { createNameKey } from '@/domain/textKeys';
-import { shortTextSchema } from '@/domain/valueSchemas';
 
-import { insertRows, type ProgressListener } from '../batches';
+import { type ProgressListener, selectInBatches } from '../batches';
 import type { Session } from '../Database';
-import { importRecords } from '../importRecords';
+import { hasRows } from '../hasRows';
 import { createCursorCondition, createPage, type Page, type PageRequest } from '../paging';
 import type { RepositoryContext } from '../RepositoryContext';
 import { categories, packageItems, packages, services } from '../schema';
 import { createContainsCondition, createSearchCondition } from '../search';
 import { DuplicateNameError, parseInput, requireRow } from '../validation';
-import { selectNextSortOrder } from './categoryRepository';
 import {
   createCategoryCondition,
-  createCategoryRow,
+  insertServices,
   createServiceRow,
   findServiceId,
   serviceColumns,
 } from './libraryRows';
+import { importServiceRows, type ServiceImportRow } from './serviceImport';
 
 export interface ServiceWithCategory extends Service {
   /** UNCATEGORIZED_NAME when `categoryId` is null. */
   categoryName: string;
 }
-
-type ServiceImportRow = Omit<ServiceInput, 'categoryId'> & { categoryName: string };
-
-const serviceImportRowSchema = serviceInputSchema
-  .omit({ categoryId: true })
-  .extend({ categoryName: shortTextSchema });
 
 const isServiceCategory = eq(services.categoryId, categories.id);
 const categoryName = sql<string>`coalesce(${categories.name}, ${UNCATEGORIZED_NAME})`;
@@ -49,6 +39,12 @@ const sortColumns = {
   searchKey: services.searchKey,
   id: services.id,
 };
+
+function selectAllServices(session: Session): Promise<ServiceWithCategory[]> {
+  return selectInBatches((limit, offset) =>
+    session.select(listColumns).from(services).leftJoin(categories, isServiceCategory).orderBy(...Object.values(sortColumns)).limit(limit).offset(offset),
+  );
+}
 
 async function parseServiceInput(session: Session, rawInput: ServiceInput, serviceId: string | null) {
   const input = parseInput(serviceInputSchema, rawInput);
@@ -67,41 +63,6 @@ async function parseServiceInput(session: Session, rawInput: ServiceInput, servi
 }
 
 export function createServiceRepository(context: RepositoryContext) {
-  async function insertServices(session: Session, inputs: ServiceInput[]): Promise<Service[]> {
-    const createdAt = context.getTimestamp();
-    const created = inputs.map((input) => ({ ...input, id: context.ids.createId(), createdAt }));
-    const rows = created.map((service) => createServiceRow({ ...service, useCount: 0 }));
-    await insertRows(session, services, rows);
-    return created;
-  }
-
-  /** Returns a function that inserts import rows, and the categories that they name for the first time. */
-  async function createBatchInserter(session: Session) {
-    const storedCategories = await session
-      .select({ nameKey: categories.nameKey, id: categories.id })
-      .from(categories);
-    const idByNameKey = new Map<string, string | null>(
-      storedCategories.map(({ nameKey, id }) => [nameKey, id]),
-    );
-    idByNameKey.set('', null).set(createNameKey(UNCATEGORIZED_NAME), null);
-    let nextSortOrder = await selectNextSortOrder(session);
-
-    return async (batch: ServiceImportRow[]) => {
-      const newCategories: Category[] = [];
-      const inputs = batch.map(({ categoryName: name, ...fields }) => {
-        const nameKey = createNameKey(name);
-        if (!idByNameKey.has(nameKey)) {
-          const id = context.ids.createId();
-          newCategories.push({ id, name, sortOrder: nextSortOrder++ });
-          idByNameKey.set(nameKey, id);
-        }
-        return { ...fields, categoryId: idByNameKey.get(nameKey) ?? null };
-      });
-      await insertRows(session, categories, newCategories.map(createCategoryRow));
-      await insertServices(session, inputs);
-    };
-  }
-
   return {
     /** Lists by category, then name. `categoryId` null selects Uncategorized; undefined selects all. */
     listServices: (
@@ -125,15 +86,14 @@ export function createServiceRepository(context: RepositoryContext) {
         return createPage(rows, limit);
       }),
 
-    /** Lists every service by category, then name. */
-    listAllServices: (): Promise<ServiceWithCategory[]> =>
-      context.runQuery((session) =>
-        session
-          .select(listColumns)
-          .from(services)
-          .leftJoin(categories, isServiceCategory)
-          .orderBy(...Object.values(sortColumns)),
+    /** Reports whether any service exists. */
+    hasServices: (): Promise<boolean> =>
+      context.runQuery(
+        (session) => hasRows(session, services),
       ),
+
+    /** Lists every service by category, then name. */
+    listAllServices: (): Promise<ServiceWithCategory[]> => context.runQuery(selectAllServices),
 
     /** Lists the services that are in the most quotes, then the newest unused ones. */
     listFrequentServices: (limit: number): Promise<Service[]> =>
@@ -159,7 +119,9 @@ export function createServiceRepository(context: RepositoryContext) {
     createService: (rawInput: ServiceInput): Promise<Service> =>
       context.runChange(async (session) => {
         const input = await parseServiceInput(session, rawInput, null);
-        return requireRow(await insertServices(session, [input]), 'service', input.name);
+        const service = { ...input, id: context.ids.createId(), createdAt: context.getTimestamp() };
+ await insertServices(session, [service]);
+ return service;
       }),
 
     /** Changes no quote line. Throws a DuplicateNameError as `createService` does. */
@@ -195,18 +157,6 @@ export function createServiceRepository(context: RepositoryContext) {
 
     /** Adds the services that are not yet present, and missing categories, in one transaction. Returns the added count. */
     importServices: (rows: ServiceImportRow[], onProgress?: ProgressListener): Promise<number> =>
-      context.runChange(async (session) =>
-        importRecords({
-          inputs: rows,
-          onProgress,
-          schema: serviceImportRowSchema,
-          createKey: createServiceImportKey,
-          storedRecords: await session
-            .select({ name: services.name, categoryName })
-            .from(services)
-            .leftJoin(categories, isServiceCategory),
-          insertBatch: await createBatchInserter(session),
-        }),
-      ),
+      context.runChange(async (session) => importServiceRows(context, session, { rows, storedServices: await selectAllServices(session), onProgress })),
   };
 }
