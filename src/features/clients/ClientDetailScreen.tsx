@@ -1,5 +1,15 @@
-import { Screen } from '@/components/layout/Screen';
+import type { StackScreenProps } from '@/navigation/routes';
 
-export function ClientDetailScreen() {
-  return <Screen title="ClientDetail">{null}</Screen>;
+import { ClientDetailPane } from './ClientDetailPane';
+
+export function ClientDetailScreen({ route, navigation }: StackScreenProps<'ClientDetail'>) {
+  const { clientId } = route.params;
+  return (
+    <ClientDetailPane
+      key={clientId}
+      clientId={clientId}
+      onBack={navigation.goBack}
+      onDeleted={navigation.goBack}
+    />
+  );
 }

@@ -1,5 +1,56 @@
+import { useCallback, useState } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
+import { SplitView } from '@/components/layout/SplitView';
+import type { Repositories } from '@/database/openRepositories';
+import { useRead } from '@/hooks/useRead';
+import { useStackNavigation } from '@/navigation/routes';
+import { useIsWideLayout } from '@/theme/useIsWideLayout';
+
+import { ClientDetailPane } from './ClientDetailPane';
+import { ClientListPane } from './ClientListPane';
+
+const readHasClients = ({ clients }: Repositories) => clients.hasClients();
 
 export function ClientsScreen() {
-  return <Screen title="Clients">{null}</Screen>;
+  const navigation = useStackNavigation();
+  const isWideLayout = useIsWideLayout();
+  const hasClientsRead = useRead(readHasClients);
+  const [selectedClientId, setSelectedClientId] = useState<string | null>(null);
+
+  const openClient = useCallback(
+    (clientId: string) => {
+      setSelectedClientId(clientId);
+      if (!isWideLayout) {
+        navigation.navigate('ClientDetail', { clientId });
+      }
+    },
+    [isWideLayout, navigation],
+  );
+
+  const detailPane = selectedClientId ? (
+    <ClientDetailPane
+      key={selectedClientId}
+      clientId={selectedClientId}
+      onDeleted={() => setSelectedClientId(null)}
+    />
+  ) : (
+    <Screen>
+      <EmptyState icon="user" title="Select a client" message="Their details and quotes appear here." />
+    </Screen>
+  );
+
+  return (
+    <SplitView
+      primaryPane={
+        <ClientListPane
+          hasClientsRead={hasClientsRead}
+          highlightedClientId={isWideLayout ? selectedClientId : null}
+          onOpenClient={openClient}
+        />
+      }
+      secondaryPane={hasClientsRead.data ? detailPane : null}
+    />
+  );
 }
