@@ -1,0 +1,69 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { rowStyles } from '@/components/RowPressable';
+import { getClientName } from '@/domain/client';
+import { formatUnitLabel, joinNonEmpty } from '@/domain/formatting';
+import { PriceLabel } from '@/features/common/PriceLabel';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { ImportRecord, PreviewItem } from './importPreview';
+
+interface PreviewRowProps {
+  item: PreviewItem;
+}
+
+function describeRecord(record: ImportRecord): { name: string; details: string } {
+  if ('name' in record) {
+    return { name: record.name, details: joinNonEmpty([record.categoryName, record.description]) };
+  }
+  const { company, contactName, email, phone, address } = record;
+  return {
+    name: getClientName(record),
+    details: joinNonEmpty([company && contactName, email, phone, address.replaceAll('\n', ', ')]),
+  };
+}
+
+export const PreviewRow = memo(function PreviewRow({
+  item: { rowNumber, record, message },
+}: PreviewRowProps) {
+  const { formatMoney } = useFormatters();
+  const rowLabel = `Row ${rowNumber}`;
+  const { name, details } = record ? describeRecord(record) : { name: rowLabel, details: '' };
+
+  return (
+    <View accessible style={rowStyles.row}>
+      <View style={styles.column}>
+        {record && (
+          <AppText variant="caption" color="secondaryText">
+            {rowLabel}
+          </AppText>
+        )}
+        <AppText weight="semibold" numberOfLines={2}>
+          {name}
+        </AppText>
+        {details ? (
+          <AppText variant="small" color="secondaryText" numberOfLines={2}>
+            {details}
+          </AppText>
+        ) : null}
+        {message ? (
+          <AppText variant="small" color={record ? 'warning' : 'danger'}>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {record && 'name' in record && (
+        <PriceLabel
+          amount={formatMoney(record.defaultPriceMinor, record.currency)}
+          caption={formatUnitLabel(record.unit)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});
