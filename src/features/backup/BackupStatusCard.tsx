@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Notice } from '@/components/Notice';
@@ -9,6 +8,8 @@ import type { BackupState } from '@/database/backupStateRepository';
 import { describeLastBackup } from '@/features/common/describeLastBackup';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
+
+import { BackupFacts } from './BackupFacts';
 
 interface BackupStatusCardProps {
   backupState: BackupState;
@@ -31,14 +32,7 @@ export function BackupStatusCard({
       {!hasChangesSinceBackup && lastBackupAt !== null && (
         <Notice tone="success" message="Everything is backed up." />
       )}
-      <AppText variant="small" color="secondaryText">
-        Quotefold keeps nothing online. A backup file is the way to move to a new phone, and your only copy if
-        this one is lost.
-      </AppText>
-      <AppText variant="small" color="secondaryText">
-        It holds your quotes, clients, library, settings and logo. Anyone who has the file can read it, so
-        keep it somewhere private, away from this device.
-      </AppText>
+      <BackupFacts />
     </Card>
   );
 }

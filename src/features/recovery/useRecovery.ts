@@ -41,6 +41,11 @@ export function useRecovery(reopenDatabase: () => Promise<void>) {
     }
   }
 
+  async function startReview() {
+    setHasRetryFailed(false);
+    setReviewedBackup(await pickBackup());
+  }
+
   function replaceDatabase(backup: Backup) {
     return runWithProgress('Restoring', async (onProgress) => {
       let isFileSetAside = unrestoredBackup !== null;
@@ -69,7 +74,7 @@ export function useRecovery(reopenDatabase: () => Promise<void>) {
     hasRetryFailed,
     retryOpening,
     shareDatabaseFile,
-    startReview: async () => setReviewedBackup(await pickBackup()),
+    startReview,
     closeReview: () => setReviewedBackup(null),
     replaceDatabase,
   };

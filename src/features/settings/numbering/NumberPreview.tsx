@@ -8,6 +8,8 @@ interface NumberPreviewProps {
   numbering: { numberFormat: string; nextSeq: number } | undefined;
 }
 
+const MAX_HEADLINE_LENGTH = 24;
+
 export function NumberPreview({ numbering }: NumberPreviewProps) {
   const { getToday } = useFormatters();
   const number = numbering && formatQuoteNumber(numbering.numberFormat, getToday(), numbering.nextSeq);
@@ -16,7 +18,12 @@ export function NumberPreview({ numbering }: NumberPreviewProps) {
       <AppText variant="small" weight="semibold" color="secondaryText" align="center">
         Your next quote
       </AppText>
-      <AppText aria-live="polite" variant="metric" color={number ? 'accent' : 'secondaryText'} align="center">
+      <AppText
+        aria-live="polite"
+        variant={number && number.length > MAX_HEADLINE_LENGTH ? 'header' : 'metric'}
+        color={number ? 'accent' : 'secondaryText'}
+        align="center"
+      >
         {number ?? '—'}
       </AppText>
     </Card>
