@@ -3,7 +3,7 @@ import { countDistinct, eq, sql } from 'drizzle-orm';
 import { insertRows } from '@/database/batches';
 import { createClientRow } from '@/database/clientRows';
 import type { Session } from '@/database/Database';
-import { createCategoryRow, createServiceRow, insertPackage } from '@/database/library/libraryRows';
+import { createCategoryRow, insertPackage, insertServices } from '@/database/library/libraryRows';
 import { createLineItemRows, createQuoteRow } from '@/database/quotes/quoteRows';
 import {
   activityEntries,
@@ -43,12 +43,7 @@ const INSERTERS: {
   [Name in CollectionName]: (session: Session, records: RecordTypes[Name][]) => Promise<void>;
 } = {
   categories: (session, records) => insertRows(session, categories, records.map(createCategoryRow)),
-  services: (session, records) =>
-    insertRows(
-      session,
-      services,
-      records.map((service) => createServiceRow({ ...service, useCount: 0 })),
-    ),
+  services: insertServices,
   async packages(session, records) {
     for (const servicePackage of records) await insertPackage(session, servicePackage);
   },

@@ -1,7 +1,6 @@
 import { z } from 'zod/v3';
 
 import { createProgressTracker, type ProgressListener } from '@/database/batches';
-import { sanitizeValue } from '@/database/validation';
 import { activityEntrySchema } from '@/domain/activity';
 import { clientSchema } from '@/domain/client';
 import { categorySchema, packageSchema, serviceSchema, UNCATEGORIZED_NAME } from '@/domain/library';
@@ -16,6 +15,7 @@ import {
   type CollectionName,
   type RecordTypes,
 } from './backupFormat';
+import { normalizeRecord } from './normalizeRecord';
 import { findQuoteProblem } from './quoteConsistency';
 
 type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
@@ -120,11 +120,7 @@ export async function validateBackup(
   onProgress?: ProgressListener,
 ): Promise<Backup> {
   const { createdAt, company, logoBase64 } = file;
-  const header = parsePart(
-    backupHeaderSchema,
-    { createdAt, logoBase64, company: sanitizeValue(company) },
-    'Backup',
-  );
+  const header = parsePart(backupHeaderSchema, normalizeRecord({ createdAt, company, logoBase64 }), 'Backup');
 
   function getRawRecords(collectionName: CollectionName): unknown[] {
     const rawRecords = file[collectionName];
@@ -142,7 +138,7 @@ export async function validateBackup(
     const records: RecordTypes[Name][] = [];
     for (const rawRecord of getRawRecords(collectionName)) {
       const location = `${label} ${records.length + 1}`;
-      const record = parsePart(schema, sanitizeValue(rawRecord), location);
+      const record = parsePart(schema, normalizeRecord(rawRecord), location);
       const problem = registry.checkUnique('id', record.id) ?? findProblem?.(record, registry);
       if (problem) throw createRefusal(location, problem);
       records.push(record);

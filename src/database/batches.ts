@@ -10,11 +10,12 @@ export type ProgressListener = (fraction: number) => void;
 
 /** Keeps a statement of the widest table far below SQLite's 32,766 variables. */
 const ROWS_PER_BATCH = 100;
+const ROWS_PER_SELECT = 1000;
 const TIME_SLICE_MILLISECONDS = 25;
 
-export function splitIntoBatches<Item>(items: readonly Item[], batchSize = ROWS_PER_BATCH): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
-    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
+export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / ROWS_PER_BATCH) }, (_, batchIndex) =>
+    items.slice(batchIndex * ROWS_PER_BATCH, (batchIndex + 1) * ROWS_PER_BATCH),
   );
 }
 
@@ -37,6 +38,20 @@ export function createProgressTracker(totalCount: number, onProgress?: ProgressL
       sliceStart = performance.now();
     }
   };
+}
+
+/** Returns all rows of a query that has a total order, yielding to the event loop between parts. */
+export async function selectInBatches<Row>(
+  selectRows: (limit: number, offset: number) => PromiseLike<Row[]>,
+): Promise<Row[]> {
+  const advanceProgress = createProgressTracker(Infinity);
+  const rows: Row[] = [];
+  for (;;) {
+    const batch = await selectRows(ROWS_PER_SELECT, rows.length);
+    rows.push(...batch);
+    if (batch.length < ROWS_PER_SELECT) return rows;
+    await advanceProgress(batch.length);
+  }
 }
 
 /** Inserts any number of rows. Drizzle's insert builder allocates several objects per value, which is slow on Hermes. */

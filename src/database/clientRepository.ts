@@ -5,9 +5,10 @@ import { createClientImportKey } from '@/domain/importKeys';
 import { RuleError } from '@/domain/RuleError';
 import { OPEN_STATUSES, type QuoteStatus } from '@/domain/status';
 
-import { insertRows, type ProgressListener } from './batches';
+import { insertRows, type ProgressListener, selectInBatches } from './batches';
 import { clientColumns, createClientRow, selectClient } from './clientRows';
 import type { Session } from './Database';
+import { hasRows } from './hasRows';
 import { importRecords } from './importRecords';
 import { createCursorCondition, createPage, type Page, type PageRequest } from './paging';
 import type { RepositoryContext } from './RepositoryContext';
@@ -47,6 +48,17 @@ function createFilterCondition(session: Session, filter: ClientFilter): SQL | un
     case 'archived':
       return eq(clients.archived, true);
   }
+}
+
+function selectAllClients(session: Session): Promise<Client[]> {
+  return selectInBatches((limit, offset) =>
+    session
+      .select(clientColumns)
+      .from(clients)
+      .orderBy(clients.archived, clients.sortKey, clients.id)
+      .limit(limit)
+      .offset(offset),
+  );
 }
 
 async function selectRecentClients(session: Session, limit: number): Promise<Client[]> {
@@ -121,20 +133,14 @@ export function createClientRepository(context: RepositoryContext) {
       }),
 
     /** Reports whether any client exists, archived ones included. */
-    hasClients: (): Promise<boolean> =>
-      context.runQuery(
-        async (session) => (await session.select({ id: clients.id }).from(clients).limit(1)).length > 0,
-      ),
+    hasClients: (): Promise<boolean> => context.runQuery((session) => hasRows(session, clients)),
 
     /** Lists the most recently quoted clients, then the newest ones. None is archived. */
     listRecentClients: (limit: number): Promise<Client[]> =>
       context.runQuery((session) => selectRecentClients(session, limit)),
 
-    /** Lists every client by name, archived ones included. */
-    listAllClients: (): Promise<Client[]> =>
-      context.runQuery((session) =>
-        session.select(clientColumns).from(clients).orderBy(clients.nameSearchKey),
-      ),
+    /** Lists every client in the order of `listClients`, with the archived ones last. */
+    listAllClients: (): Promise<Client[]> => context.runQuery(selectAllClients),
 
     /** Returns null if no client has `clientId`. */
     getClient: (clientId: string): Promise<Client | null> =>
@@ -190,9 +196,7 @@ export function createClientRepository(context: RepositoryContext) {
           onProgress,
           schema: clientInputSchema,
           createKey: createClientImportKey,
-          storedRecords: await session
-            .select({ company: clients.company, contactName: clients.contactName, email: clients.email })
-            .from(clients),
+          storedRecords: await selectAllClients(session),
           insertBatch: (batch) => insertRows(session, clients, batch.map(buildClient).map(createClientRow)),
         }),
       ),

@@ -1,13 +1,17 @@
 import initSqlJs from 'sql.js';
 
+import { readBackup } from '@/backup/readBackup';
+import { restoreBackup } from '@/backup/restoreBackup';
 import { openRepositories } from '@/database/openRepositories';
+import { describeActivity } from '@/domain/activity';
 
-import { buildClientInput, buildQuote } from '../builders';
+import { buildClientInput, buildLineItem, buildQuote, buildServiceInput } from '../builders';
 import { createFakeDatabaseFile } from '../fakes/fakeDatabaseFile';
 import { createFakeFiles } from '../fakes/fakeFiles';
 import { createFakeClock, createFakeIds, createFakeLocale } from '../fakes/fakeSystem';
 
 export const FIRST_PAGE = { cursor: null, limit: 50 };
+export const SIGNATURE = { signerName: 'Elena Marsh', pathData: 'M10 20L30 40' };
 
 export async function createTestServices() {
   return {
@@ -85,4 +89,44 @@ export function createPickedFile(text, sizeBytes?) {
   const files = createFakeFiles();
   files.setNextPickedFile('backup.json', text, sizeBytes);
   return files.pickFile();
+}
+
+export async function listActivitySentences(database, quoteId) {
+  return (await database.quotes.listActivity(quoteId)).map(describeActivity);
+}
+
+export async function restoreFromText(database, text, onProgress?) {
+  await restoreBackup(database, await readBackup(await createPickedFile(text)), onProgress);
+}
+
+/** Returns a small database with every kind of record, a logo, and a quote in each status. */
+export async function openFilledDatabase() {
+  const database = await openTestDatabase();
+  await database.company.updateCompany({ name: 'Alder Joinery', addressLines: ['18 Mill Lane'] });
+  await database.company.setLogo('bG9nbw==');
+  const { id: categoryId } = await database.categories.createCategory('Labor');
+  const { id: serviceId } = await database.services.createService(buildServiceInput({ categoryId }));
+  await database.services.createService(buildServiceInput());
+  const packageInput = { name: 'Fit-out', description: '', items: [{ serviceId, quantity: 2 }] };
+  const { id: packageId } = await database.packages.createPackage(packageInput);
+  const { id: unusedClientId } = await database.clients.createClient(buildClientInput({ company: 'École' }));
+
+  const lineItems = [
+    buildLineItem({ id: 'base', sourceServiceId: serviceId }),
+    buildLineItem({ id: 'option', optional: true }),
+  ];
+  const draft = await createDraft(database, { lineItems });
+  const createSentId = async (overrides?) =>
+    (await createSentQuote(database, { clientId: draft.clientId, lineItems, ...overrides })).id;
+  const sentId = await createSentId();
+  const acceptedId = await createSentId();
+  await database.quotes.acceptWithSignature(acceptedId, { ...SIGNATURE, selectedLineItemIds: ['option'] });
+  await database.quotes.markDeclined(await createSentId());
+  await createSentId({ issueDate: '2027-01-01' });
+  await database.quotes.expireQuotes();
+
+  return {
+    ...database,
+    records: { categoryId, serviceId, packageId, unusedClientId, draft, sentId, acceptedId },
+  };
 }

@@ -1,6 +1,6 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 
-import type { Category, Package, ServiceInput } from '@/domain/library';
+import type { Category, Package, Service, ServiceInput } from '@/domain/library';
 import { createNameKey, createSearchKey } from '@/domain/textKeys';
 
 import { insertRows } from '../batches';
@@ -23,6 +23,15 @@ export function createCategoryRow(category: Category) {
 
 export function createServiceRow<Fields extends ServiceInput>(service: Fields) {
   return { ...service, nameKey: createNameKey(service.name), searchKey: createLibrarySearchKey(service) };
+}
+
+/** Inserts services that no quote uses yet. */
+export function insertServices(session: Session, records: Service[]): Promise<void> {
+  return insertRows(
+    session,
+    services,
+    records.map((service) => createServiceRow({ ...service, useCount: 0 })),
+  );
 }
 
 export async function insertPackage(session: Session, servicePackage: Package): Promise<void> {

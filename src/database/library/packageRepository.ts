@@ -66,10 +66,7 @@ export function createPackageRepository(context: RepositoryContext) {
       ),
 
     /** Reports whether any package exists. */
-    hasPackages: (): Promise<boolean> =>
-      context.runQuery(
-        (session) => hasRows(session, packages),
-      ),
+    hasPackages: (): Promise<boolean> => context.runQuery((session) => hasRows(session, packages)),
 
     /** Returns null if no package has `packageId`. */
     getPackage: (packageId: string): Promise<PackageWithServices | null> =>

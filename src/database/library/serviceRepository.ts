@@ -1,11 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import {
-  type Service,
-  type ServiceInput,
-  serviceInputSchema,
-  UNCATEGORIZED_NAME,
-} from '@/domain/library';
+import { type Service, type ServiceInput, serviceInputSchema, UNCATEGORIZED_NAME } from '@/domain/library';
 
 import { type ProgressListener, selectInBatches } from '../batches';
 import type { Session } from '../Database';
@@ -42,7 +37,13 @@ const sortColumns = {
 
 function selectAllServices(session: Session): Promise<ServiceWithCategory[]> {
   return selectInBatches((limit, offset) =>
-    session.select(listColumns).from(services).leftJoin(categories, isServiceCategory).orderBy(...Object.values(sortColumns)).limit(limit).offset(offset),
+    session
+      .select(listColumns)
+      .from(services)
+      .leftJoin(categories, isServiceCategory)
+      .orderBy(...Object.values(sortColumns))
+      .limit(limit)
+      .offset(offset),
   );
 }
 
@@ -87,10 +88,7 @@ export function createServiceRepository(context: RepositoryContext) {
       }),
 
     /** Reports whether any service exists. */
-    hasServices: (): Promise<boolean> =>
-      context.runQuery(
-        (session) => hasRows(session, services),
-      ),
+    hasServices: (): Promise<boolean> => context.runQuery((session) => hasRows(session, services)),
 
     /** Lists every service by category, then name. */
     listAllServices: (): Promise<ServiceWithCategory[]> => context.runQuery(selectAllServices),
@@ -120,8 +118,8 @@ export function createServiceRepository(context: RepositoryContext) {
       context.runChange(async (session) => {
         const input = await parseServiceInput(session, rawInput, null);
         const service = { ...input, id: context.ids.createId(), createdAt: context.getTimestamp() };
- await insertServices(session, [service]);
- return service;
+        await insertServices(session, [service]);
+        return service;
       }),
 
     /** Changes no quote line. Throws a DuplicateNameError as `createService` does. */
@@ -157,6 +155,12 @@ export function createServiceRepository(context: RepositoryContext) {
 
     /** Adds the services that are not yet present, and missing categories, in one transaction. Returns the added count. */
     importServices: (rows: ServiceImportRow[], onProgress?: ProgressListener): Promise<number> =>
-      context.runChange(async (session) => importServiceRows(context, session, { rows, storedServices: await selectAllServices(session), onProgress })),
+      context.runChange(async (session) =>
+        importServiceRows(context, session, {
+          rows,
+          storedServices: await selectAllServices(session),
+          onProgress,
+        }),
+      ),
   };
 }

@@ -9,6 +9,7 @@ import type { QuoteExportRow, QuoteSummary } from '@/domain/quoteSummary';
 import { selectClient } from '../clientRows';
 import { selectCompany } from '../companyRepository';
 import type { Session } from '../Database';
+import { hasRows } from '../hasRows';
 import { readLogo } from '../logoFiles';
 import { createCursorCondition, createPage, type Page, type PageRequest } from '../paging';
 import type { RepositoryContext } from '../RepositoryContext';
@@ -94,10 +95,7 @@ export function createQuoteReads(context: RepositoryContext) {
       ),
 
     /** Reports whether any quote exists. */
-    hasQuotes: (): Promise<boolean> =>
-      context.runQuery(
-        async (session) => (await session.select({ id: quotes.id }).from(quotes).limit(1)).length > 0,
-      ),
+    hasQuotes: (): Promise<boolean> => context.runQuery((session) => hasRows(session, quotes)),
 
     /** Returns the quote with its lines, or null if no quote has `quoteId`. */
     getQuote: (quoteId: string): Promise<Quote | null> =>

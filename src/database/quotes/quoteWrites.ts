@@ -116,7 +116,7 @@ export function createQuoteWrites(context: RepositoryContext) {
       context.runChange(async (session) => {
         const quote = await requireQuote(session, quoteId);
         assertEditable(quote);
-        await updateDraft(session, quote, { ...extractQuoteContent(quote), issueDate });
+        await updateDraft(session, quote, parseInput(quoteContentSchema, { ...quote, issueDate }));
         await logActivity(context, session, [{ quoteId, kind: 'edited' }]);
       }),
 
