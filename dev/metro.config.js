@@ -1,9 +1,13 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [...config.watchFolders, path.dirname(__dirname)];
 config.resolver.assetExts.push('wasm');
+// Modules are evaluated in the same order as on a phone.
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;
