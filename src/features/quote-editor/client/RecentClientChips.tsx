@@ -1,0 +1,34 @@
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import type { Repositories } from '@/database/openRepositories';
+import { getClientName } from '@/domain/client';
+import { useRead } from '@/hooks/useRead';
+
+import { changeContent } from '../state/edits';
+import { useAppDispatch, useContentFields } from '../state/hooks';
+
+const RECENT_CLIENT_COUNT = 6;
+
+const readRecentClients = ({ clients }: Repositories) => clients.listRecentClients(RECENT_CLIENT_COUNT);
+
+/** Shown until the quote has a client. */
+export function RecentClientChips() {
+  const dispatch = useAppDispatch();
+  const { clientId } = useContentFields('clientId');
+  const { data: clients = [] } = useRead(readRecentClients);
+
+  if (clientId !== null || clients.length === 0) {
+    return null;
+  }
+  return (
+    <ChipRow>
+      {clients.map((client) => (
+        <Chip
+          key={client.id}
+          label={getClientName(client)}
+          onPress={() => dispatch(changeContent({ clientId: client.id }))}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AmountText } from '@/components/AmountText';
+import { AppText } from '@/components/AppText';
+import { spacing } from '@/theme/tokens';
+
+interface AmountRowProps {
+  label: string;
+  amount: string;
+}
+
+export function AmountRow({ label, amount }: AmountRowProps) {
+  return (
+    <View accessible role="group" aria-label={`${label}, ${amount}`} style={styles.row}>
+      <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+      <AmountText variant="caption" color="secondaryText">
+        {amount}
+      </AmountText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
+  label: { flexShrink: 1 },
+});
