@@ -13,6 +13,8 @@ interface TileProps {
   accessibilityLabel?: string;
   /** Given, the tile is a filter that is on or off. Omitted, it is a button. */
   isSelected?: boolean;
+  /** The row wraps below this width, at the default text size. */
+  minWidth?: number;
   /** Further presses are ignored until a returned promise settles. */
   onPress: PressHandler;
   /** An icon or a figure, shown above the label. */
@@ -22,12 +24,19 @@ interface TileProps {
 const MIN_TILE_WIDTH = 62;
 
 /** One of the equal cards in a TileRow. */
-export function Tile({ label, accessibilityLabel = label, isSelected, onPress, children }: TileProps) {
+export function Tile({
+  label,
+  accessibilityLabel = label,
+  isSelected,
+  minWidth = MIN_TILE_WIDTH,
+  onPress,
+  children,
+}: TileProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { handlePress } = useGuardedPress(onPress);
   const appearance = {
-    flexBasis: MIN_TILE_WIDTH * fontScale,
+    flexBasis: minWidth * fontScale,
     backgroundColor: isSelected ? colors.accentTint : colors.card,
     borderColor: isSelected ? colors.accent : colors.border,
   };

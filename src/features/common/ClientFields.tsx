@@ -11,7 +11,13 @@ export function ClientFields({ control }: ClientFieldsProps) {
   return (
     <>
       <FormTextField control={control} name="company" label="Company" kind="organization" />
-      <FormTextField control={control} name="contactName" label="Contact name" kind="personName" />
+      <FormTextField
+        control={control}
+        name="contactName"
+        dependentName="company"
+        label="Contact name"
+        kind="personName"
+      />
       <FormTextField control={control} name="email" label="Email" kind="email" />
       <FormTextField control={control} name="phone" label="Phone" kind="phone" />
       <FormTextField control={control} name="address" label="Address" kind="address" />
