@@ -77,5 +77,5 @@ it('pads its content by the height of the keyboard', async () => {
 
   await renderAsync(<NestedSheets />);
 
-  expect(screen.root.findAll((node) => node.props.style?.paddingBottom === 312)).not.toEqual([]);
+  expect(screen.UNSAFE_root.findAll((node) => node.props.style?.paddingBottom === 312)).not.toEqual([]);
 });
