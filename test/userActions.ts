@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 /** Lets pending reads, writes and navigation finish. */
 export async function flushUpdates() {
@@ -30,5 +31,11 @@ export async function findField(label) {
 /** Replaces the text of the field that has `label`. */
 export async function fillField(label, text) {
   fireEvent.changeText(await findField(label), text);
+  await flushUpdates();
+}
+
+export async function resizeWindow(width, height) {
+  const window = { width, height, scale: 2, fontScale: 1 };
+  act(() => Dimensions.set({ window, screen: window }));
   await flushUpdates();
 }

@@ -1,4 +1,11 @@
-import { formatCount, formatLongDate, formatMoney, formatNumber, joinNonEmpty } from './formatting';
+import {
+  formatCount,
+  formatLongDate,
+  formatMoney,
+  formatNumber,
+  formatUnitLabel,
+  joinNonEmpty,
+} from './formatting';
 
 it.each([
   [495720, 'USD', 'en-US', '$4,957.20'],
@@ -39,4 +46,14 @@ it('uses the singular noun only for a count of 1', () => {
 
 it('joins only non-empty parts', () => {
   expect(joinNonEmpty(['a', '', null, false, undefined, 'b'])).toBe('a · b');
+});
+
+it.each([
+  ['hr', 'per hr'],
+  ['each', 'each'],
+  ['per day', 'per day'],
+  ['person', 'per person'],
+  ['', ''],
+])('formatUnitLabel(%j) returns %j', (unit, expectedLabel) => {
+  expect(formatUnitLabel(unit)).toBe(expectedLabel);
 });
