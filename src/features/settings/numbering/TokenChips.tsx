@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { FieldLabel } from '@/components/forms/FieldLabel';
 import { spacing } from '@/theme/tokens';
 
 interface TokenChipsProps {
@@ -16,16 +17,18 @@ const TOKENS = [
 
 export function TokenChips({ onInsert }: TokenChipsProps) {
   return (
-    <View style={styles.chips}>
-      {TOKENS.map(({ token, name }) => (
-        <Chip
-          key={token}
-          icon="plus"
-          label={`${name} ${token}`}
-          accessibilityLabel={`Insert ${name} ${token}`}
-          onPress={() => onInsert(token)}
-        />
-      ))}
+    <View>
+      <FieldLabel label="Tap to insert" />
+      <View style={styles.chips}>
+        {TOKENS.map(({ token, name }) => (
+          <Chip
+            key={token}
+            label={`${name} ${token}`}
+            accessibilityLabel={`Insert ${name} ${token}`}
+            onPress={() => onInsert(token)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
