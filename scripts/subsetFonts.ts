@@ -1,8 +1,9 @@
 // Writes the Inter subsets in assets/fonts. Phones draw any other character with a system font.
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import subsetFont from 'subset-font';
 
-const SOURCE_DIRECTORY = 'node_modules/@expo-google-fonts/inter';
+const SOURCE_DIRECTORY = path.dirname(require.resolve('@expo-google-fonts/inter/package.json'));
 
 const SOURCE_WEIGHTS = { Regular: '400Regular', SemiBold: '600SemiBold', Bold: '700Bold' };
 

@@ -105,6 +105,10 @@ describe('iOS', () => {
     );
   });
 
+  it('writes a source map, which keeps debug information out of the bytecode', () => {
+    expect(readGeneratedFile('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+  });
+
   it('runs on iPhone and iPad', () => {
     expect(readGeneratedFile('ios/Quotefold.xcodeproj/project.pbxproj')).toContain(
       'TARGETED_DEVICE_FAMILY = "1,2"',
