@@ -20,7 +20,7 @@ export function ClientEditorScreen({ route, navigation }: StackScreenProps<'Clie
     return <ClientForm title="New client" />;
   }
   return (
-    <ReadGate read={clientRead} title="Edit client" onBack={navigation.goBack}>
+    <ReadGate read={clientRead} title="Edit client" onBack={navigation.goBack} retainsData>
       {(client) => <ClientForm title="Edit client" client={client} />}
     </ReadGate>
   );

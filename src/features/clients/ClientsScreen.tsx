@@ -13,11 +13,23 @@ import { ClientListPane } from './ClientListPane';
 
 const readHasClients = ({ clients }: Repositories) => clients.hasClients();
 
+async function readFirstClientId({ clients }: Repositories) {
+  const { items } = await clients.listClients({ filter: 'all' }, { cursor: null, limit: 1 });
+  return items[0]?.id;
+}
+
 export function ClientsScreen() {
   const navigation = useStackNavigation();
   const isWideLayout = useIsWideLayout();
   const hasClientsRead = useRead(readHasClients);
-  const [selectedClientId, setSelectedClientId] = useState<string | null>(null);
+  const firstClientId = useRead(readFirstClientId).data;
+  // Undefined before the first selection, and null after the selected client was deleted.
+  const [selectedClientId, setSelectedClientId] = useState<string | null>();
+
+  // The default is stored, so that the pane keeps its client when a star reorders the list.
+  if (isWideLayout && selectedClientId === undefined && firstClientId !== undefined) {
+    setSelectedClientId(firstClientId);
+  }
 
   const openClient = useCallback(
     (clientId: string) => {
@@ -46,7 +58,7 @@ export function ClientsScreen() {
       primaryPane={
         <ClientListPane
           hasClientsRead={hasClientsRead}
-          highlightedClientId={isWideLayout ? selectedClientId : null}
+          highlightedClientId={isWideLayout ? (selectedClientId ?? null) : null}
           onOpenClient={openClient}
         />
       }

@@ -1,23 +1,20 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountText } from '@/components/AmountText';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { GroupedList } from '@/components/layout/GroupedList';
 import { ReadFallback } from '@/components/ReadFallback';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Tile } from '@/components/Tile';
-import { TileRow } from '@/components/TileRow';
 import type { Repositories } from '@/database/openRepositories';
 import type { PageRequest } from '@/database/paging';
-import { QUOTE_STATUSES, type QuoteStatus } from '@/domain/status';
+import type { QuoteStatus } from '@/domain/status';
 import { QuoteRow } from '@/features/common/QuoteRow';
-import { useFormatters } from '@/hooks/useFormatters';
 import { usePagedRead } from '@/hooks/usePagedRead';
 import { useStackNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
+import { StatusCounts } from './StatusCounts';
 import type { ClientOverview } from './useClientOverview';
 
 interface QuoteHistoryProps {
@@ -29,7 +26,6 @@ interface QuoteHistoryProps {
 /** A client's quotes, under the counts by status that filter them. */
 export function QuoteHistory({ overview: { client, quoteCounts, hasQuotes }, header }: QuoteHistoryProps) {
   const navigation = useStackNavigation();
-  const { formatNumber } = useFormatters();
   const [status, setStatus] = useState<QuoteStatus>();
   const quotesRead = usePagedRead(
     useCallback(
@@ -52,19 +48,7 @@ export function QuoteHistory({ overview: { client, quoteCounts, hasQuotes }, hea
         <View style={styles.header}>
           {header}
           {hasQuotes && (
-            <TileRow>
-              {QUOTE_STATUSES.map((tileStatus) => (
-                <Tile
-                  key={tileStatus}
-                  label={tileStatus}
-                  accessibilityLabel={`${formatNumber(quoteCounts[tileStatus])} ${tileStatus}`}
-                  isSelected={tileStatus === status}
-                  onPress={() => setStatus(tileStatus === status ? undefined : tileStatus)}
-                >
-                  <AmountText variant="title">{formatNumber(quoteCounts[tileStatus])}</AmountText>
-                </Tile>
-              ))}
-            </TileRow>
+            <StatusCounts quoteCounts={quoteCounts} selectedStatus={status} onSelect={setStatus} />
           )}
           <SectionHeader
             title={status ? `${status} quotes` : 'Quote history'}

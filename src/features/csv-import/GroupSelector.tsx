@@ -34,6 +34,7 @@ const GROUP_DESCRIPTIONS: Record<PreviewGroup, string> = {
 export function GroupSelector({ groups, selectedGroup, onSelect }: GroupSelectorProps) {
   const { formatNumber } = useFormatters();
   const isFlaggedSelected = selectedGroup === 'flagged';
+  const selectedTileGroup = isFlaggedSelected ? 'new' : selectedGroup;
 
   return (
     <>
@@ -43,14 +44,14 @@ export function GroupSelector({ groups, selectedGroup, onSelect }: GroupSelector
             key={group}
             label={label}
             accessibilityLabel={`${formatNumber(groups[group].length)} ${label}`}
-            isSelected={group === (isFlaggedSelected ? 'new' : selectedGroup)}
+            isSelected={group === selectedTileGroup}
             onPress={() => onSelect(group)}
           >
             <AmountText variant="title">{formatNumber(groups[group].length)}</AmountText>
           </Tile>
         ))}
       </TileRow>
-      {groups.flagged.length > 0 && (
+      {selectedTileGroup === 'new' && groups.flagged.length > 0 && (
         <Notice
           tone="warning"
           message={`${formatCount(groups.flagged.length, 'new row is', 'new rows are')} worth a look.`}

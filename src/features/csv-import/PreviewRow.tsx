@@ -19,10 +19,11 @@ function describeRecord(record: ImportRecord): { name: string; details: string }
     return { name: record.name, details: joinNonEmpty([record.categoryName, record.description]) };
   }
   const { company, contactName, email, phone, address } = record;
-  return {
-    name: getClientName(record),
-    details: joinNonEmpty([company && contactName, email, phone, address.replaceAll('\n', ', ')]),
-  };
+  const lines = [
+    joinNonEmpty([company && contactName, email]),
+    joinNonEmpty([phone, address.replaceAll('\n', ', ')]),
+  ];
+  return { name: getClientName(record), details: joinNonEmpty(lines, '\n') };
 }
 
 export const PreviewRow = memo(function PreviewRow({
@@ -44,7 +45,7 @@ export const PreviewRow = memo(function PreviewRow({
           {name}
         </AppText>
         {details ? (
-          <AppText variant="small" color="secondaryText" numberOfLines={2}>
+          <AppText variant="small" color="secondaryText" numberOfLines={3}>
             {details}
           </AppText>
         ) : null}

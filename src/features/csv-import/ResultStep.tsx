@@ -21,7 +21,7 @@ export function ResultStep({ title, onBack, kind, summary }: ResultStepProps) {
       presentCount > 0 && `${formatCount(presentCount, 'row was', 'rows were')} already here.`,
       skippedCount > 0 && `${formatCount(skippedCount, 'row was', 'rows were')} skipped.`,
     ],
-    ' ',
+    '\n',
   );
 
   return (

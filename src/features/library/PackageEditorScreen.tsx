@@ -20,7 +20,7 @@ export function PackageEditorScreen({ route, navigation }: StackScreenProps<'Pac
     return <PackageForm title="New package" />;
   }
   return (
-    <ReadGate read={packageRead} title="Edit package" onBack={navigation.goBack}>
+    <ReadGate read={packageRead} title="Edit package" onBack={navigation.goBack} retainsData>
       {(servicePackage) => <PackageForm title="Edit package" servicePackage={servicePackage} />}
     </ReadGate>
   );

@@ -25,7 +25,7 @@ export function ServiceEditorScreen({ route, navigation }: StackScreenProps<'Ser
   );
 
   return (
-    <ReadGate read={formDataRead} title={title} onBack={navigation.goBack}>
+    <ReadGate read={formDataRead} title={title} onBack={navigation.goBack} retainsData>
       {(formData) => <ServiceForm title={title} {...formData} />}
     </ReadGate>
   );
