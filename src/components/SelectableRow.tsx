@@ -17,7 +17,7 @@ interface SelectableRowProps {
   accessibilityLabel?: string;
   isChecked: boolean;
   onPress: () => void;
-  /** Shown instead of the title and subtitle. */
+  /** Content of any height, shown instead of the title and subtitle. */
   children?: ReactNode;
 }
 
@@ -42,6 +42,7 @@ export function SelectableRow({
       aria-label={accessibilityLabel ?? [title, subtitle].filter(Boolean).join(', ')}
       aria-checked={isChecked}
       onPress={() => onPress()}
+      style={children !== undefined && styles.topAligned}
     >
       <View style={[styles.mark, markColors]}>
         {isChecked && <Icon name="check" size={15} color="onPrimary" />}
@@ -53,6 +54,7 @@ export function SelectableRow({
 }
 
 const styles = StyleSheet.create({
+  topAligned: { alignItems: 'flex-start' },
   mark: {
     width: 24,
     height: 24,

@@ -28,7 +28,7 @@ export function AcceptedItemsSheet({ quote, onAccept, onClose }: AcceptedItemsSh
         <Button label={`Accept · ${total} ${quote.currency}`} onPress={() => onAccept(selectedLineItemIds)} />
       }
     >
-      <AppText color="secondaryText">Check the ones your client took. They join the total.</AppText>
+      <AppText color="secondaryText">Check the ones that your client took.</AppText>
       <OptionalItemList
         quote={quoteWithSelection}
         locale={locale.languageTag}

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Icon, type IconName } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
@@ -36,16 +38,18 @@ export function ActivityLog({ entries }: ActivityLogProps) {
   const { formatTimestamp } = useFormatters();
   return (
     <Section title="Activity">
-      <ListGroup>
-        {entries.map((entry) => (
-          <ListRow
-            key={entry.id}
-            leading={<Icon name={getIcon(entry)} size={18} />}
-            title={describeActivity(entry)}
-            value={formatTimestamp(entry.at)}
-          />
-        ))}
-      </ListGroup>
+      <View testID="activity-log">
+        <ListGroup>
+          {entries.map((entry) => (
+            <ListRow
+              key={entry.id}
+              leading={<Icon name={getIcon(entry)} size={18} />}
+              title={describeActivity(entry)}
+              value={formatTimestamp(entry.at)}
+            />
+          ))}
+        </ListGroup>
+      </View>
     </Section>
   );
 }

@@ -35,7 +35,7 @@ export function DocumentCard({ quoteDocument, isCropped }: DocumentCardProps) {
         style={({ pressed }) => [styles.overlay, pressed && { backgroundColor: getTint(colors.primary) }]}
       >
         <View style={[styles.badge, { backgroundColor: colors.accentTint }]}>
-          <Icon name="maximize-2" size={16} />
+          <Icon name="maximize-2" size={14} />
         </View>
       </Pressable>
     </View>
@@ -46,10 +46,9 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     inset: 0,
-    alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-    padding: spacing.sm,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
     borderRadius: radii.card,
   },
-  badge: { padding: spacing.sm, borderRadius: radii.full },
+  badge: { padding: 6, borderRadius: radii.full },
 });

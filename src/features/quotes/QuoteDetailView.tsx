@@ -1,13 +1,9 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { PaneWidthContext } from '@/components/layout/screenInsets';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { OPEN_STATUSES } from '@/domain/status';
 import { CompanyBanner } from '@/features/common/CompanyBanner';
 import { spacing } from '@/theme/tokens';
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
@@ -17,6 +13,7 @@ import { ActionTiles } from './ActionTiles';
 import { ActivityLog } from './ActivityLog';
 import { DocumentCard } from './DocumentCard';
 import { NextActions } from './NextActions';
+import { OpenQuoteActions } from './OpenQuoteActions';
 import { QuoteHeadline } from './QuoteHeadline';
 import { QuoteMenu } from './QuoteMenu';
 import type { PdfActions } from './usePdfActions';
@@ -62,18 +59,8 @@ export function QuoteDetailView({ detail, pdfActions, onBack, ...recordCallbacks
             {isWide && nextActions}
             <ActionTiles status={quote.status} {...actionProps} />
             {!hasCompanyName && <CompanyBanner />}
+            <OpenQuoteActions status={quote.status} statusActions={statusActions} />
             {!hasTwoColumns && documentCard}
-            {OPEN_STATUSES.some((status) => status === quote.status) && (
-              <ListGroup>
-                <ListRow
-                  leading={<IconTile icon="edit-3" />}
-                  title="Get signature"
-                  subtitle="Your client accepts on this device"
-                  accessibilityLabel="Get signature"
-                  onPress={statusActions.startSigning}
-                />
-              </ListGroup>
-            )}
             <ActivityLog entries={activityEntries} />
           </View>
         </View>

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { GroupedList } from '@/components/layout/GroupedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { ReadFallback } from '@/components/ReadFallback';
 import { MenuButton } from '@/components/sheets/MenuButton';
+import { EmptyListState } from '@/features/common/EmptyListState';
 import { QuoteRow } from '@/features/common/QuoteRow';
+import { ReadList } from '@/features/common/ReadList';
 import { useStackNavigation } from '@/navigation/routes';
 
 import type { QuoteList } from './useQuoteList';
@@ -29,20 +29,18 @@ export function QuoteListPane({
 }: QuoteListPaneProps) {
   const navigation = useStackNavigation();
   const newQuoteAction = { label: 'New quote', onPress: () => navigation.navigate('QuoteEditor') };
-  const { quotes } = list;
-  const hasRows = quotes !== undefined && quotes.length > 0;
+  const hasRows = Boolean(list.read.data?.length);
 
   if (list.isDatabaseEmpty) {
     return (
       <Screen title="Quotes">
         <ScreenScrollView>
-          <EmptyState
+          <EmptyListState
             icon="file-text"
             title="No quotes yet"
             message="Price a job and send it as a PDF before you leave the site."
-          >
-            <Button icon="plus" {...newQuoteAction} />
-          </EmptyState>
+            createAction={newQuoteAction}
+          />
         </ScreenScrollView>
       </Screen>
     );
@@ -63,26 +61,18 @@ export function QuoteListPane({
       }
     >
       {filterBar}
-      {hasRows ? (
-        <GroupedList
-          items={quotes}
-          scrollResetKey={JSON.stringify(list.filter)}
-          renderItem={(quote) => (
-            <QuoteRow quote={quote} isHighlighted={quote.id === highlightedQuoteId} onPress={onOpenQuote} />
-          )}
-          onEndReached={list.loadNextPage}
-        />
-      ) : (
-        <ScreenScrollView>
-          {quotes ? (
-            <EmptyState icon="search" title="No matching quotes" message="Try another search or filter.">
-              <Button label="Show all quotes" variant="tinted" onPress={onClearFilters} />
-            </EmptyState>
-          ) : (
-            <ReadFallback read={list} />
-          )}
-        </ScreenScrollView>
-      )}
+      <ReadList
+        read={list.read}
+        scrollResetKey={JSON.stringify(list.filter)}
+        renderItem={(quote) => (
+          <QuoteRow quote={quote} isHighlighted={quote.id === highlightedQuoteId} onPress={onOpenQuote} />
+        )}
+        emptyState={
+          <EmptyState icon="search" title="No matching quotes" message="Try another search or filter.">
+            <Button label="Show all quotes" variant="tinted" onPress={onClearFilters} />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ export function QuotesScreen({ navigation, route }: TabScreenProps<'Quotes'>) {
   const [selectedQuoteId, setSelectedQuoteId] = useState<string>();
 
   // The default selection is stored, so that the pane keeps its quote when an action reorders or filters the list.
-  const firstQuoteId = list.quotes?.[0]?.id;
+  const firstQuoteId = list.read.data?.[0]?.id;
   if (isWide && selectedQuoteId === undefined && firstQuoteId !== undefined) {
     setSelectedQuoteId(firstQuoteId);
   }
@@ -37,11 +37,13 @@ export function QuotesScreen({ navigation, route }: TabScreenProps<'Quotes'>) {
       key={selectedQuoteId}
       quoteId={selectedQuoteId}
       onDuplicated={setSelectedQuoteId}
-      onMissing={() => setSelectedQuoteId(list.quotes?.find(({ id }) => id !== selectedQuoteId)?.id)}
+      onMissing={() => setSelectedQuoteId(list.read.data?.find(({ id }) => id !== selectedQuoteId)?.id)}
     />
   ) : (
     <Screen>
-      <EmptyState icon="file-text" title="No quote selected" message="Choose a quote to see it here." />
+      {list.read.data && (
+        <EmptyState icon="file-text" title="No quote selected" message="Choose a quote to see it here." />
+      )}
     </Screen>
   );
 

@@ -62,7 +62,7 @@ export function createRevertConfirmation(quote: Quote) {
     message: joinNonEmpty(
       [
         clearedParts && `This clears ${clearedParts}.`,
-        'The quote no longer counts as sent, and shows your current company and client details. You can then edit it.',
+        'A draft can be edited, no longer counts as sent, and shows your current company and client details.',
       ],
       ' ',
     ),

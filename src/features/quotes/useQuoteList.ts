@@ -25,16 +25,18 @@ export function useQuoteList(filter: QuoteFilter) {
   );
 
   return {
-    /** Undefined until both reads have a result, so that an empty database never shows as "no matches". */
-    quotes: hasQuotesRead.data === undefined ? undefined : pagedRead.data,
     filter,
     isDatabaseEmpty: hasQuotesRead.data === false,
-    hasFailed: hasQuotesRead.hasFailed || pagedRead.hasFailed,
-    retry() {
-      hasQuotesRead.retry();
-      pagedRead.retry();
+    read: {
+      // Waiting for both reads keeps an empty database from showing as "no matches".
+      data: hasQuotesRead.data === undefined ? undefined : pagedRead.data,
+      hasFailed: hasQuotesRead.hasFailed || pagedRead.hasFailed,
+      retry() {
+        hasQuotesRead.retry();
+        pagedRead.retry();
+      },
+      loadNextPage: pagedRead.loadNextPage,
     },
-    loadNextPage: pagedRead.loadNextPage,
     exportQuotes: () =>
       exportCsv('quotes', async ({ quotes }) => formatQuoteCsv(await quotes.listQuotesForExport(filter))),
   };

@@ -13,6 +13,7 @@ import { PricedLineText } from '@/features/common/PricedLineText';
 import type { TotalRow } from '@/pdf/totalRows';
 
 import type { SigningLabels } from './signingLabels';
+import { TextSection } from './TextSection';
 import { TotalRowText } from './TotalRowText';
 
 interface QuoteReviewProps {
@@ -27,12 +28,6 @@ export function QuoteReview({ quoteDocument, totalRows, labels, onToggleLineItem
   const { quote, client, company } = quoteDocument;
   const { currency, documentLocale: locale } = quote;
   const requiredLineItems = quote.lineItems.filter((lineItem) => !lineItem.optional);
-  const textSections = [
-    { title: labels.jobSite, text: quote.jobSiteAddress },
-    { title: labels.notes, text: quote.notes },
-    { title: labels.terms, text: quote.terms },
-    { title: labels.paymentDetails, text: company.paymentDetails },
-  ].filter(({ text }) => text !== '');
 
   return (
     <>
@@ -49,7 +44,7 @@ export function QuoteReview({ quoteDocument, totalRows, labels, onToggleLineItem
         ) : null}
         {client && (
           <AppText variant="small" color="secondaryText">
-            {labels.preparedFor} · {getClientName(client)}
+            {getClientName(client)}
           </AppText>
         )}
         <AppText variant="small" color="secondaryText">
@@ -72,15 +67,13 @@ export function QuoteReview({ quoteDocument, totalRows, labels, onToggleLineItem
       )}
       {requiredLineItems.length < quote.lineItems.length && (
         <Section title={labels.optional}>
+          <AppText variant="small">{labels.optionalHint}</AppText>
           <OptionalItemList
             quote={quote}
             locale={locale}
             untitledName={labels.item}
             onToggle={onToggleLineItem}
           />
-          <AppText variant="small" color="secondaryText">
-            {labels.optionalHint}
-          </AppText>
         </Section>
       )}
       <Card isPadded>
@@ -88,13 +81,10 @@ export function QuoteReview({ quoteDocument, totalRows, labels, onToggleLineItem
           <TotalRowText key={row.kind} row={row} />
         ))}
       </Card>
-      {textSections.map(({ title, text }) => (
-        <Section key={title} title={title}>
-          <Card isPadded>
-            <AppText variant="small">{text}</AppText>
-          </Card>
-        </Section>
-      ))}
+      <TextSection title={labels.jobSite} text={quote.jobSiteAddress} />
+      <TextSection title={labels.notes} text={quote.notes} />
+      <TextSection title={labels.terms} text={quote.terms} />
+      <TextSection title={labels.paymentDetails} text={company.paymentDetails} />
     </>
   );
 }

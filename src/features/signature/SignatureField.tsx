@@ -1,9 +1,10 @@
-import { useCallback } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FieldLabel } from '@/components/forms/FieldLabel';
+import { RevealFieldContext } from '@/components/forms/FieldScrollView';
 import { TextButton } from '@/components/TextButton';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -22,6 +23,15 @@ export function SignatureField({ form, labels }: SignatureFieldProps) {
   const { field, fieldState } = useController({ control, name: 'pathData' });
   const error = fieldState.error?.message ?? (isPathFull(field.value) ? labels.signatureFull : undefined);
 
+  const revealField = useContext(RevealFieldContext);
+  const containerRef = useRef<View>(null);
+  useEffect(() => {
+    if (fieldState.error) {
+      revealField?.(containerRef.current);
+      return () => revealField?.(null);
+    }
+  }, [fieldState.error, revealField]);
+
   // Unlike field.onChange, setValue does not validate the whole path at every touch event.
   const changePath = useCallback(
     (updatePath: (pathData: string) => string) => {
@@ -32,7 +42,7 @@ export function SignatureField({ form, labels }: SignatureFieldProps) {
   );
 
   return (
-    <View style={styles.field}>
+    <View ref={containerRef} collapsable={false} style={styles.field}>
       <FieldLabel label={labels.signature} />
       <SignaturePad
         pathData={field.value}

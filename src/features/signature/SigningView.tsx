@@ -12,6 +12,7 @@ import { getTotalRows } from '@/pdf/totalRows';
 import { QuoteReview } from './QuoteReview';
 import { SignatureField } from './SignatureField';
 import { OWNER_RETURN_LABEL } from './signingLabels';
+import { TextSection } from './TextSection';
 import { TotalRowText } from './TotalRowText';
 import { useSigning } from './useSigning';
 
@@ -75,22 +76,18 @@ export function SigningView({ quoteDocument, onBack }: SigningViewProps) {
               isLast
             />
             <SignatureField form={form} labels={labels} />
+            <TextSection title={labels.terms} text={quote.terms} />
           </ScreenScrollView>
         </Screen>
       );
     case 'done':
+      // The button is not in the footer, where a double tap on the previous step's button would press it.
       return (
-        <Screen
-          key={step}
-          title={title}
-          footer={<Button label={OWNER_RETURN_LABEL} variant="tinted" onPress={actions.returnToOwner} />}
-        >
+        <Screen key={step} title={title}>
           <ScreenScrollView>
-            <EmptyState
-              icon="check"
-              title={labels.thankYou}
-              message={`${labels.signed}\n${labels.handBack}`}
-            />
+            <EmptyState icon="check" title={labels.thankYou} message={`${labels.signed}\n${labels.handBack}`}>
+              <Button label={OWNER_RETURN_LABEL} variant="tinted" onPress={actions.returnToOwner} />
+            </EmptyState>
           </ScreenScrollView>
         </Screen>
       );

@@ -8,7 +8,7 @@ export const OWNER_RETURN_LABEL = 'I have the device back';
 const ENGLISH_LABELS = {
   optionalHint: 'Check the items you’d like to add.',
   continueToSign: 'Continue to sign',
-  agreement: 'By signing, you accept the items, the total and any terms you just reviewed.',
+  agreement: 'By signing, you accept the items, the total and any terms shown.',
   signerName: 'Your name',
   nameMissing: 'Enter your name.',
   nameTooLong: `Use at most ${MAX_SHORT_TEXT_LENGTH} characters.`,
