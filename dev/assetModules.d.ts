@@ -2,3 +2,5 @@ declare module '*.wasm' {
   const assetModule: number;
   export default assetModule;
 }
+
+declare module '*.css';
