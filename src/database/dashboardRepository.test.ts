@@ -114,7 +114,13 @@ it.each([
   // Jest's copy of process.env cannot change the time zone, so the scenario runs in a child process.
   const output = execFileSync(
     process.execPath,
-    ['--import', 'tsx', 'test/database/printBoundaryDashboards.ts', startOfMarch, startOfApril],
+    [
+      '--import',
+      'tsx',
+      require.resolve('../../test/database/printBoundaryDashboards'),
+      startOfMarch,
+      startOfApril,
+    ],
     { env: { ...process.env, TZ: timeZone }, encoding: 'utf8' },
   );
   const buildFigures = (instantCount, acceptedValueMinor) => ({
