@@ -20,9 +20,11 @@ export function ClientProfile({ client }: ClientProfileProps) {
       <View style={styles.identity}>
         <Avatar name={name} isLarge />
         <View style={styles.nameRow}>
-          <AppText role="heading" variant="metric" align="center" numberOfLines={3} style={styles.name}>
-            {name}
-          </AppText>
+          <View style={styles.name}>
+            <AppText role="heading" variant="metric" align="center" numberOfLines={3}>
+              {name}
+            </AppText>
+          </View>
           <FavoriteButton client={client} />
         </View>
         {client.company && client.contactName ? (

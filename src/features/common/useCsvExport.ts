@@ -1,3 +1,4 @@
+import { CSV_MIME_TYPE } from '@/csv/csvExport';
 import { createFileName } from '@/domain/fileName';
 import { getUserMessage } from '@/domain/RuleError';
 import { useDataStore } from '@/hooks/dataStore';
@@ -19,7 +20,7 @@ export function useCsvExport() {
     try {
       const fileName = createFileName(`quotefold-${recordType}-${getToday()}`, 'csv');
       const uri = await files.writeExport(fileName, await readCsvText(repositories));
-      await sharing.shareFile({ uri, mimeType: 'text/csv', dialogTitle: `Export ${recordType}` });
+      await sharing.shareFile({ uri, mimeType: CSV_MIME_TYPE, dialogTitle: `Export ${recordType}` });
     } catch (error) {
       showErrorToast(getUserMessage(error, `Couldn’t export your ${recordType}. Please try again.`));
     }

@@ -32,13 +32,15 @@ export function PackageItemRow({ control, index, service, onRemove }: PackageIte
         kind="decimal"
         style={styles.quantity}
       />
-      <IconButton
-        icon="x"
-        size={18}
-        color="secondaryText"
-        label={`Remove ${service.name}`}
-        onPress={onRemove}
-      />
+      <View style={styles.removal}>
+        <IconButton
+          icon="x"
+          size={18}
+          color="secondaryText"
+          label={`Remove ${service.name}`}
+          onPress={onRemove}
+        />
+      </View>
     </View>
   );
 }
@@ -46,4 +48,6 @@ export function PackageItemRow({ control, index, service, onRemove }: PackageIte
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingVertical: spacing.md },
   quantity: { width: '30%', maxWidth: 160, marginLeft: spacing.sm },
+  // The margin skips the field's label, which aligns the button with the input.
+  removal: { alignSelf: 'flex-start', marginTop: spacing.xxl + 2 },
 });

@@ -31,7 +31,7 @@ export function PackagePrices({ prices, variant }: PackagePricesProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { maxWidth: '75%' },
+  column: { maxWidth: '85%' },
   price: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -36,9 +36,9 @@ export function PriceFields({ form }: PriceFieldsProps) {
     }
     currencyField.onChange(nextCurrency);
     const outcome = change?.isRounded
-      ? `was rounded to a whole ${nextCurrency} amount`
-      : `is now in ${nextCurrency}`;
-    setCurrencyNotice(change ? `The price was not converted. The same number ${outcome}.` : '');
+      ? `It was rounded to a whole ${nextCurrency} amount`
+      : `The same number is now in ${nextCurrency}`;
+    setCurrencyNotice(change ? `The price was not converted. ${outcome}.` : '');
   }
 
   return (

@@ -81,6 +81,20 @@ describe('packages', () => {
     expect(screen.getByText('Add at least one service.')).toBeOnTheScreen();
   });
 
+  it('returns to the unsaved package after a service is created from the picker', async () => {
+    await openLibrary('Packages', null);
+    await pressButton('New package');
+    await fillField('Name', 'Shelving');
+    await pressButton('Add services');
+
+    await pressButton('New service');
+    await fillField('Name', 'Oak shelf');
+    await fillField('Price', '120');
+    await pressButton('Save');
+
+    expect(await findField('Name')).toHaveDisplayValue('Shelving');
+  });
+
   it('deletes a package and keeps its services', async () => {
     await openLibrary('Packages');
 

@@ -107,6 +107,19 @@ describe('editor', () => {
     expect(screen.getByRole('button', { name: 'Category, Furniture' })).toBeOnTheScreen();
   });
 
+  it('keeps the input when a reload fails', async () => {
+    const { databaseFile } = await openLibrary('Services');
+    await pressButton(/^Installation/);
+    await fillField('Name', 'Fitting');
+    databaseFile.shouldFailStatement = (sql) => sql.includes('from "services"');
+
+    await pressButton('New category');
+    await fillField('Category name', 'Furniture');
+    await pressButton('Save category');
+
+    expect(await findField('Name')).toHaveDisplayValue('Fitting');
+  });
+
   it('keeps the displayed number when the currency changes', async () => {
     await openLibrary('Services');
     await pressButton(/^Installation/);
