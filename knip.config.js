@@ -1,6 +1,15 @@
 module.exports = {
-  entry: ['dev/index.tsx', 'dev/metro.config.js', 'e2e/**/*.{spec,capture}.ts', '**/*.test.{js,ts,tsx}'],
+  entry: [
+    'babel.config.js',
+    'dev/index.tsx',
+    'dev/metro.config.js',
+    'plugins/*.js',
+    'e2e/**/*.{spec,capture,timing}.ts',
+    '**/*.test.{js,ts,tsx}',
+  ],
   project: ['**/*.{js,ts,tsx}'],
   // A type that appears in its own file's exported signatures is part of that file's interface.
   ignoreExportsUsedInFile: { interface: true, type: true },
+  // knip assumes expo-updates in every Expo app, and does not read Playwright's webServer command.
+  ignoreDependencies: ['expo-updates', 'serve'],
 };

@@ -25,6 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: '*.capture.ts' },
+    { name: 'timings', testDir: 'e2e', testMatch: '*.timing.ts', timeout: 1_800_000 },
   ],
   webServer: previewUrl
     ? undefined

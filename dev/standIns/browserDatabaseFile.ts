@@ -41,7 +41,8 @@ export function createBrowserDatabaseFile(sqlJs: SqlJsStatic): BrowserDatabaseFi
         async executeSql(sql, parameters) {
           const rows = await connection.executeSql(sql, parameters);
           isInTransaction = getNextTransactionState(sql, isInTransaction);
-          if (isWriteStatement(sql)) unsavedDatabase = database;
+          const isEmptyUpdate = /^update/i.test(sql) && database.getRowsModified() === 0;
+          if (isWriteStatement(sql) && !isEmptyUpdate) unsavedDatabase = database;
           if (!isInTransaction && !isSaveDeferred) await saveChanges();
           return rows;
         },
