@@ -141,3 +141,17 @@ it('deletes a quote with its lines, activity and editor draft', async () => {
     editor_drafts: [],
   });
 });
+
+it('moves the validity period of a draft with its issue date', async () => {
+  const { id } = await createDraft(database, { issueDate: '2027-01-10' });
+
+  await quotes.changeIssueDate(id, '2027-03-18');
+
+  expect(await quotes.getQuote(id)).toMatchObject({ issueDate: '2027-03-18', validUntil: '2027-04-17' });
+});
+
+it('refuses to change the issue date of a sent quote', async () => {
+  const { id } = await createSentQuote(database);
+
+  await expect(quotes.changeIssueDate(id, '2027-06-01')).rejects.toThrow('cannot be edited');
+});

@@ -32,7 +32,7 @@ export function OpenQuoteActions({ status, statusActions }: OpenQuoteActionsProp
         <ListRow
           leading={<IconTile icon="send" />}
           title="Mark sent"
-          subtitle="Your client already has it"
+          subtitle="If you sent it another way"
           accessibilityLabel="Mark sent"
           trailing={null}
           onPress={markSent}

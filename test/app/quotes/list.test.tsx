@@ -1,9 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getActivity, getHeadline, resizeWindow, seedClientQuote } from './quoteFixtures';
+import { getActivity, getHeadline, seedClientQuote } from './quoteFixtures';
 import { renderApp } from '../../renderApp';
 import { seedQuote } from '../../seeds';
-import { fillField, findField, flushUpdates, openTab, pressButton, pressRadio } from '../../userActions';
+import {
+  fillField,
+  findField,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressRadio,
+  resizeWindow,
+} from '../../userActions';
 
 async function seedThreeQuotes(repositories) {
   await seedClientQuote(repositories, 'Draft', { title: 'Oak shelving' }, { company: 'École Moreau' });

@@ -1,10 +1,9 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildClientInput, buildLineItem } from '../../builders';
 import { renderApp } from '../../renderApp';
 import { seedQuote } from '../../seeds';
-import { flushUpdates, openTab, pressButton } from '../../userActions';
+import { openTab, pressButton } from '../../userActions';
 
 /** With the default validity of 30 days, it was valid until 2027-02-09. */
 export const LAPSED_CONTENT = { issueDate: '2027-01-10' };
@@ -54,10 +53,4 @@ export function getActivity() {
   return within(screen.getByTestId('activity-log'))
     .getAllByText(/^(?!Today,)/)
     .map((element) => element.props.children);
-}
-
-export async function resizeWindow(width, height) {
-  const window = { width, height, scale: 2, fontScale: 1 };
-  act(() => Dimensions.set({ window, screen: window }));
-  await flushUpdates();
 }

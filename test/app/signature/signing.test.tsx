@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { drawSignature, SIGNATURE_PATH } from '../../signatureActions';
-import { fillField, pressButton, pressControl } from '../../userActions';
+import { fillField, pressButton, pressControl, resizeWindow } from '../../userActions';
 import {
   buildContentWithOptions,
   getActivity,
@@ -9,7 +9,6 @@ import {
   getHeadline,
   LAPSED_CONTENT,
   openQuote,
-  resizeWindow,
 } from '../quotes/quoteFixtures';
 
 const CLIENT = { contactName: 'Elena Marsh', notes: 'Pays late' };
