@@ -27,7 +27,7 @@ export async function createServices(seed = undefined, overrides = {}) {
 /** Renders the whole app, and waits for its tabs. */
 export async function launchApp(services) {
   render(<App services={services} />);
-  await screen.findByRole('tab', { name: 'Dashboard', includeHiddenElements: true });
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
 }
 
 /** Launches the whole app on a database that `seed(repositories, services)` has filled, and returns its fakes. */
