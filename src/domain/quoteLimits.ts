@@ -1,6 +1,5 @@
 import { formatNumber } from './formatting';
 import { MAX_LINE_ITEM_COUNT, MAX_UNIT_PRICE_MINOR } from './limits';
-import { getLineItemName } from './lineItem';
 import { convertToMajor } from './money';
 import type { QuoteContent } from './quote';
 import { RuleError } from './RuleError';
@@ -15,12 +14,12 @@ export function calculateTotalsWithinLimits(content: QuoteContent): Totals {
       `A quote holds at most ${MAX_LINE_ITEM_COUNT} items.`,
     );
   }
-  const invalidLineItem = lineItems.find((lineItem) => lineItem.unitPriceMinor > MAX_UNIT_PRICE_MINOR);
-  if (invalidLineItem) {
+  const index = lineItems.findIndex((lineItem) => lineItem.unitPriceMinor > MAX_UNIT_PRICE_MINOR);
+  if (index >= 0) {
     const maxPrice = formatNumber(convertToMajor(MAX_UNIT_PRICE_MINOR, currency), 'en-US');
     throw new RuleError(
-      `unitPriceMinor ${invalidLineItem.unitPriceMinor} of line ${invalidLineItem.id} exceeds ${MAX_UNIT_PRICE_MINOR}`,
-      `A unit price can be at most ${maxPrice} ${currency}, and “${getLineItemName(invalidLineItem)}” would cost more.`,
+      `unitPriceMinor ${lineItems[index]?.unitPriceMinor} at index ${index} exceeds ${MAX_UNIT_PRICE_MINOR}`,
+      `A unit price can be at most ${maxPrice} ${currency}, and item ${index + 1} would cost more.`,
     );
   }
   return calculateTotals(content);

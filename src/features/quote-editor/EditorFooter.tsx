@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 
 import { TotalsPanel } from './pricing/TotalsPanel';
+import { SessionNotice } from './SessionNotice';
 
 interface EditorFooterProps {
   onSave: (options: { startSharing: boolean }) => Promise<void>;
@@ -21,6 +22,7 @@ export function EditorFooter({ onSave }: EditorFooterProps) {
 
   return (
     <>
+      {!hidesTotals && <SessionNotice />}
       {!hidesTotals && <TotalsPanel />}
       <ButtonRow>
         <Button label="Save draft" variant="tinted" onPress={() => onSave({ startSharing: false })} />

@@ -11,6 +11,8 @@ interface PickerListProps<Item> {
   read: Read<Item[]>;
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
+  /** A change returns the list to its top, as after a new search. */
+  scrollResetKey: string;
   onEndReached: () => void;
 }
 
@@ -19,17 +21,19 @@ export function PickerList<Item extends { id: string }>({
   read,
   renderItem,
   emptyState,
+  scrollResetKey,
   onEndReached,
 }: PickerListProps<Item>) {
   if (!read.data?.length) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fallback}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fallback}>
         {read.data ? emptyState : <ReadFallback read={read} />}
       </ScrollView>
     );
   }
   return (
     <FlashList
+      key={scrollResetKey}
       data={read.data}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}

@@ -17,7 +17,6 @@ import { useLineItemSheet } from './lines/useLineItemSheet';
 import { PreviewButton } from './preview/PreviewButton';
 import { QuoteOptions } from './pricing/QuoteOptions';
 import { useSessionClosing } from './session/useSessionClosing';
-import { SessionNotice } from './SessionNotice';
 import { changeContent } from './state/edits';
 import { useLiveForm } from './useLiveForm';
 
@@ -52,7 +51,6 @@ export function QuoteForm({ initialDraft: { isNew, content } }: QuoteFormProps) 
               />
             )}
             <QuoteHeader isNew={isNew} titleControl={titleForm.control} />
-            <SessionNotice />
             <ItemsHeader />
           </>
         }

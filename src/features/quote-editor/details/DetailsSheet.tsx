@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { FieldRow } from '@/components/forms/FieldRow';
 import { FormSegmentedField } from '@/components/forms/FormSegmentedField';
 import { FormSelectRow } from '@/components/forms/FormSelectRow';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -87,13 +88,13 @@ export function DetailsSheet({ includesTitle, onClose }: DetailsSheetProps) {
         placeholder="If it isn’t the client’s address"
       />
       <FormSegmentedField control={control} name="template" label="Template" options={TEMPLATE_OPTIONS} />
-      <FormSegmentedField control={control} name="heading" label="Heading" options={HEADING_OPTIONS} />
+      <FieldRow><FormSegmentedField control={control} name="heading" label="Heading" options={HEADING_OPTIONS} />
       <FormSegmentedField
         control={control}
         name="paperSize"
         label="Paper size"
         options={PAPER_SIZE_OPTIONS}
-      />
+      /></FieldRow>
       <ListGroup>
         <FormSelectRow
           control={control}

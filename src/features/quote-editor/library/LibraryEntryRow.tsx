@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AmountText } from '@/components/AmountText';
 import { SelectableRow } from '@/components/SelectableRow';
 import type { CurrencyCode } from '@/domain/currency';
-import { formatCount, joinNonEmpty } from '@/domain/formatting';
+import { formatCount, formatUnitLabel, joinNonEmpty } from '@/domain/formatting';
 import { calculatePackagePrices } from '@/domain/library';
 import { expandLibraryEntry } from '@/domain/libraryLineItems';
+import { PriceLabel } from '@/features/common/PriceLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { LibraryEntry } from './useLibraryEntries';
@@ -17,37 +15,29 @@ interface LibraryEntryRowProps {
   onPress: () => void;
 }
 
+/** A longer price would leave no room for the name, so it goes under the name. */
+const MAX_TRAILING_PRICE_LENGTH = 14;
+
 export function LibraryEntryRow({ entry, quoteCurrency, isChecked, onPress }: LibraryEntryRowProps) {
   const { formatMoney } = useFormatters();
-  const subtitle =
+  const description =
     'items' in entry
       ? `Package · ${formatCount(entry.items.length, 'service')}`
-      : joinNonEmpty([entry.categoryName, entry.unit && `per ${entry.unit}`]);
-  const prices = calculatePackagePrices(expandLibraryEntry(entry)).map(({ amountMinor, currency }) =>
-    joinNonEmpty([formatMoney(amountMinor, currency), currency !== quoteCurrency && currency], ' '),
-  );
+      : joinNonEmpty([entry.categoryName, formatUnitLabel(entry.unit)]);
+  const prices = calculatePackagePrices(expandLibraryEntry(entry));
+  const price = prices.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency)).join(' + ');
+  const otherCurrencies = joinNonEmpty(prices.map(({ currency }) => currency !== quoteCurrency && currency));
+  const isPriceTrailing = price.length <= MAX_TRAILING_PRICE_LENGTH;
 
   return (
     <SelectableRow
       role="checkbox"
       title={entry.name}
-      subtitle={subtitle}
-      accessibilityLabel={[entry.name, subtitle, ...prices].join(', ')}
-      trailing={
-        <View style={styles.prices}>
-          {prices.map((price) => (
-            <AmountText key={price} weight="semibold">
-              {price}
-            </AmountText>
-          ))}
-        </View>
-      }
+      subtitle={isPriceTrailing ? description : joinNonEmpty([price, description])}
+      accessibilityLabel={joinNonEmpty([entry.name, description, price, otherCurrencies], ', ')}
+      trailing={isPriceTrailing && <PriceLabel amount={price} caption={otherCurrencies} />}
       isChecked={isChecked}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  prices: { alignItems: 'flex-end' },
-});

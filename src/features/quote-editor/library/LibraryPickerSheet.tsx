@@ -92,6 +92,7 @@ export function LibraryPickerSheet({ onAddCustomItem, onClose }: LibraryPickerSh
       }
     >
       <PickerList
+        scrollResetKey={JSON.stringify([filter, searchText])}
         read={entries}
         onEndReached={entries.loadNextPage}
         emptyState={

@@ -1,6 +1,6 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
 import { shallowEqual } from 'react-redux';
 
 import { RevealFieldContext } from '@/components/forms/FieldScrollView';
@@ -20,6 +20,12 @@ interface LineItemListProps {
   onPressLineItem: (lineItemId: string) => void;
 }
 
+/**
+ * The list's scroll gesture and the library's pan gesture activate at the same distance by default, and the
+ * first cancels the other. During a drag the pan must win; at other times the list must scroll.
+ */
+const DRAG_ACTIVATION_DISTANCE = 1;
+
 /** The editor's root list. Its data is only the ids, so typing in a line does not re-render it. */
 export function LineItemList({ header, footer, onPressLineItem }: LineItemListProps) {
   const dispatch = useAppDispatch();
@@ -29,6 +35,17 @@ export function LineItemList({ header, footer, onPressLineItem }: LineItemListPr
   const { listRef, headerRef, revealField, handleViewportHeight } = useHeaderFieldReveal(
     insets.paddingBottom,
   );
+  const [isDragging, setIsDragging] = useState(false);
+
+  function beginDrag() {
+    setIsDragging(true);
+    haptics.playFeedback('dragStart');
+  }
+
+  function endDrag({ from, to }: DragEndParams<string>) {
+    setIsDragging(false);
+    dispatch(moveLineItem(from, to));
+  }
 
   const renderRow = useCallback(
     ({ item, drag, isActive }: RenderItemParams<string>) => (
@@ -45,9 +62,10 @@ export function LineItemList({ header, footer, onPressLineItem }: LineItemListPr
       renderItem={renderRow}
       // The pan gesture starts only in the column of handles, so it never competes with chips or swipe-back.
       dragHitSlop={{ left: -insets.paddingHorizontal, width: sizes.touchTarget }}
+      activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : undefined}
       autoscrollThreshold={2 * sizes.touchTarget}
-      onDragBegin={() => haptics.playFeedback('dragStart')}
-      onDragEnd={({ from, to }) => dispatch(moveLineItem(from, to))}
+      onDragBegin={beginDrag}
+      onDragEnd={endDrag}
       onContainerLayout={({ layout }) => handleViewportHeight(layout.height)}
       ListHeaderComponent={
         <View ref={headerRef} collapsable={false} style={styles.header}>

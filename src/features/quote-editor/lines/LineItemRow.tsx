@@ -47,7 +47,7 @@ export const LineItemRow = memo(function LineItemRow({
 
   const name = getLineItemName(lineItem);
   const quantity = joinNonEmpty([formatNumber(lineItem.quantity), lineItem.unit], ' ');
-  const pricing = `${quantity} × ${formatMoney(lineItem.unitPriceMinor, currency)}`;
+  const unitPrice = `× ${formatMoney(lineItem.unitPriceMinor, currency)}`;
   const total = formatMoney(calculateLineTotal(lineItem), currency);
   const tags = [
     lineItem.packageName !== null && ({ label: lineItem.packageName, color: 'neutral' } as const),
@@ -64,7 +64,7 @@ export const LineItemRow = memo(function LineItemRow({
     <ListCell isFirst={index === 0 || isDragged} isLast={isLast || isDragged}>
       <View style={isDragged && { backgroundColor: colors.accentTint }}>
         <RowPressable
-          aria-label={[name, pricing, total, ...tags.map(({ label }) => label)].join(', ')}
+          aria-label={[name, `${quantity} ${unitPrice}`, total, ...tags.map(({ label }) => label)].join(', ')}
           accessibilityActions={actions.map((action) => ({ name: action.name, label: action.label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find((action) => action.name === nativeEvent.actionName)?.run()
@@ -77,9 +77,8 @@ export const LineItemRow = memo(function LineItemRow({
               {name}
             </AppText>
             <View style={styles.details}>
-              <AppText variant="small" color="secondaryText" numberOfLines={2} style={styles.pricing}>
-                {pricing}
-              </AppText>
+              <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.quantity}>{quantity}</AppText>
+<AmountText variant="small" color="secondaryText">{unitPrice}</AmountText>
               {tags.map((tag, tagIndex) => (
                 <Pill key={tagIndex} {...tag} />
               ))}
@@ -106,7 +105,7 @@ const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingLeft: sizes.touchTarget },
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, rowGap: 2 },
-  pricing: { maxWidth: '100%' },
+  quantity: { maxWidth: '100%' },
   handle: {
     position: 'absolute',
     top: 0,

@@ -9,13 +9,16 @@ interface AmountRowProps {
   amount: string;
 }
 
+/** The rows are pinned, so at the full text scale they would cover most of the form. */
+const TEXT_PROPS = { variant: 'caption', color: 'secondaryText', maxFontSizeMultiplier: 1.5 } as const;
+
 export function AmountRow({ label, amount }: AmountRowProps) {
   return (
     <View accessible role="group" aria-label={`${label}, ${amount}`} style={styles.row}>
-      <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.label}>
+      <AppText {...TEXT_PROPS} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
-      <AmountText variant="caption" color="secondaryText">
+      <AmountText {...TEXT_PROPS}>
         {amount}
       </AmountText>
     </View>
