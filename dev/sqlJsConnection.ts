@@ -1,6 +1,5 @@
-import type { Database } from 'sql.js';
-
 import type { SqlConnection, SqlValue } from '@/device/database';
+import type { Database } from 'sql.js';
 
 /** Adapts an open sql.js database, in Node or in a browser. Closing the connection closes `database`. */
 export function createSqlJsConnection(database: Database): SqlConnection {

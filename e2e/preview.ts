@@ -1,5 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
+/** Set FONT_SCALE=2 to run every test at 200% text size. */
+export const FONT_SCALE = process.env.FONT_SCALE ?? '';
+
 /** Every test fails on a console error, an uncaught exception or a request outside the preview's origin. */
 export const test = base.extend({
   page: async ({ page, baseURL }, runTest) => {
@@ -20,7 +23,9 @@ export const test = base.extend({
 
 /** Opens the preview on 2027-03-18 with the given query parameters, and waits for its tabs. */
 export async function openPreview(page: Page, parameters: Record<string, string> = {}) {
-  await page.goto(`/?${new URLSearchParams({ now: '2027-03-18T09:41:00-07:00', ...parameters })}`);
+  await page.goto(
+    `/?${new URLSearchParams({ now: '2027-03-18T09:41:00-07:00', fontScale: FONT_SCALE, ...parameters })}`,
+  );
   await page.getByRole('tab', { name: 'Dashboard', includeHidden: true }).waitFor({ state: 'attached' });
 }
 

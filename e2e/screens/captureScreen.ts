@@ -1,7 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const SCREENSHOT_DIRECTORY = 'artifacts/screenshots';
+import { findSeriousViolations, findSmallTargets } from './accessibilityChecks';
+import { FONT_SCALE } from '../preview';
+
+const SCREENSHOT_DIRECTORY = `artifacts/screenshots${FONT_SCALE ? `/font-scale-${FONT_SCALE}` : ''}`;
 const SETTLE_TIME_MS = 400;
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -11,25 +13,19 @@ const OTHER_VIEWPORTS = [
   { width: 1180, height: 820 },
 ];
 
-async function expectNoSeriousViolations(page: Page, screenName: string) {
-  // A document's iframe is sandboxed without scripts, so axe cannot run in it.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
-  const findings = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-  expect.soft(findings, `axe findings in ${screenName}`).toEqual([]);
-}
-
-/** Saves the current screen in light and dark as `<name>_<width>x<height>_<scheme>.png`, and runs axe on both. */
+/** Saves the current screen in light and dark as `<name>_<width>x<height>_<scheme>.png`, and checks its accessibility. */
 export async function captureScreen(page: Page, name: string) {
   const { width, height } = page.viewportSize() ?? PHONE_VIEWPORT;
+  // A screen that mounts during the change of scheme would miss it.
+  await page.waitForTimeout(SETTLE_TIME_MS);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_TIME_MS);
     const screenName = `${name}_${width}x${height}_${colorScheme}`;
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${screenName}.png` });
-    await expectNoSeriousViolations(page, screenName);
+    expect.soft(await findSeriousViolations(page), `axe findings in ${screenName}`).toEqual([]);
   }
+  expect.soft(await findSmallTargets(page), `small targets in ${name} at ${width}`).toEqual([]);
 }
 
 /** Captures a main screen on a phone, a small phone, and a tablet in both orientations. */
