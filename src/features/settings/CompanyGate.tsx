@@ -23,7 +23,7 @@ export function CompanyGate({ title, Form }: CompanyGateProps) {
   const navigation = useStackNavigation();
   const companyRead = useRead(readCompany);
   return (
-    <ReadGate read={companyRead} title={title} onBack={navigation.goBack}>
+    <ReadGate read={companyRead} title={title} onBack={navigation.goBack} retainsData>
       {(company) => <Form title={title} company={company} />}
     </ReadGate>
   );
