@@ -1,5 +1,5 @@
-import { buildServiceInput } from '../../test/builders';
 import { createLibraryLineItem, describeOtherCurrencies, expandLibraryEntry } from './libraryLineItems';
+import { buildServiceInput } from '../../test/builders';
 
 const buildService = (overrides = {}) => ({ ...buildServiceInput(overrides), id: 'service-1' });
 
@@ -20,7 +20,10 @@ it('creates a line of quantity 1 from a service', () => {
 it('tags the lines of a package with its name', () => {
   const [item] = expandLibraryEntry({ name: 'Fit-out', items: [{ service: buildService(), quantity: 2.5 }] });
 
-  expect(createLibraryLineItem('line-1', item, 'USD')).toMatchObject({ quantity: 2.5, packageName: 'Fit-out' });
+  expect(createLibraryLineItem('line-1', item, 'USD')).toMatchObject({
+    quantity: 2.5,
+    packageName: 'Fit-out',
+  });
 });
 
 it('keeps the displayed price under another currency', () => {

@@ -1,5 +1,5 @@
-import { buildLineItem, buildQuote } from '../../test/builders';
 import { calculateTotalsWithinLimits } from './quoteLimits';
+import { buildLineItem, buildQuote } from '../../test/builders';
 
 const buildLines = (lineCount, overrides = {}) =>
   buildQuote({ lineItems: Array.from({ length: lineCount }, () => buildLineItem(overrides)) });
@@ -17,7 +17,9 @@ it('accepts the largest unit price and refuses the next', () => {
 });
 
 it('names the price limit for a line total outside the safe integer range', () => {
-  expect(() => calculateTotalsWithinLimits(buildLines(1, { unitPriceMinor: 10 ** 12, quantity: 99_999 }))).toThrow(
+  expect(() =>
+    calculateTotalsWithinLimits(buildLines(1, { unitPriceMinor: 10 ** 12, quantity: 99_999 })),
+  ).toThrow(
     expect.objectContaining({
       userMessage: 'A unit price can be at most 100,000,000 USD, and item 1 would cost more.',
     }),

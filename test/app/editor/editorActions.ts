@@ -76,7 +76,10 @@ export function readStoredData(services) {
     const { items } = await quotes.listQuotes({}, { cursor: null, limit: 10 });
     return {
       quotes: await Promise.all(
-        items.map(async ({ id }) => ({ ...(await quotes.getQuote(id)), activity: await quotes.listActivity(id) })),
+        items.map(async ({ id }) => ({
+          ...(await quotes.getQuote(id)),
+          activity: await quotes.listActivity(id),
+        })),
       ),
       nextSeq: (await company.getCompany()).nextSeq,
       editorDraft: await editorDrafts.getEditorDraft(),

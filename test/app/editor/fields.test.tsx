@@ -1,7 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildClientInput, buildLineItem } from '../../builders';
-import { fillField, findField, pressButton, pressControl, pressRadio } from '../../userActions';
 import {
   addCustomItem,
   buildThreeLines,
@@ -12,6 +10,8 @@ import {
   saveAndReadQuote,
   seedLibrary,
 } from './editorActions';
+import { buildClientInput, buildLineItem } from '../../builders';
+import { fillField, findField, pressButton, pressControl, pressRadio } from '../../userActions';
 
 async function chooseCurrency(currency) {
   await pressButton(/^Details/);
@@ -35,7 +35,9 @@ describe('client', () => {
 
   it('finds a client beyond the first page by searching', async () => {
     await openNewQuote(async ({ clients }) => {
-      const inputs = Array.from({ length: 40 }, (_, index) => buildClientInput({ company: `Atelier ${index}` }));
+      const inputs = Array.from({ length: 40 }, (_, index) =>
+        buildClientInput({ company: `Atelier ${index}` }),
+      );
       await clients.importClients([...inputs, buildClientInput({ company: 'École Nord' })]);
     });
     await pressButton('Choose or add a client');
@@ -114,7 +116,9 @@ describe('details', () => {
   it('keeps the displayed prices on a currency change, and mentions rounding', async () => {
     await openSavedQuote({ lineItems: [buildLineItem({ unitPriceMinor: 9950 })] });
     await chooseCurrency('JPY');
-    expect(screen.getByText(/not converted from USD to JPY\. Amounts with decimals are rounded/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/not converted from USD to JPY\. Amounts with decimals are rounded/),
+    ).toBeOnTheScreen();
     await pressButton('Done');
 
     expect(getLineLabels()).toEqual(['Labor, 1 × ¥100, ¥100']);
@@ -142,7 +146,10 @@ describe('details', () => {
 
 describe('discount, tax and deposit', () => {
   it('shows subtotal, discount, tax, optional sum and total', async () => {
-    const lineItems = [buildLineItem({ quantity: 2 }), buildLineItem({ unitPriceMinor: 5000, optional: true })];
+    const lineItems = [
+      buildLineItem({ quantity: 2 }),
+      buildLineItem({ unitPriceMinor: 5000, optional: true }),
+    ];
     await openSavedQuote({ lineItems, taxRate: 20 });
     await enterPortion('Discount', 'Percentage', '10');
     await pressButton('Done · Total $216.00');
@@ -233,7 +240,8 @@ describe('Adjust prices', () => {
     await pressButton('Apply');
   }
   const getPrices = (quote) => quote.lineItems.map(({ unitPriceMinor }) => unitPriceMinor);
-  const getFactors = (quote) => quote.activity.filter(({ kind }) => kind === 'priceAdjusted').map(({ detail }) => detail);
+  const getFactors = (quote) =>
+    quote.activity.filter(({ kind }) => kind === 'priceAdjusted').map(({ detail }) => detail);
 
   it('previews the new total', async () => {
     await openSavedQuote({ lineItems: buildThreeLines() });

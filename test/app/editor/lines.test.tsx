@@ -1,7 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLineItem, buildServiceInput } from '../../builders';
-import { fillField, flushUpdates, pressButton, pressControl, pressRadio } from '../../userActions';
 import {
   addCustomItem,
   buildThreeLines,
@@ -12,9 +10,12 @@ import {
   saveAndReadQuote,
   seedLibrary,
 } from './editorActions';
+import { buildLineItem, buildServiceInput } from '../../builders';
+import { fillField, flushUpdates, pressButton, pressControl, pressRadio } from '../../userActions';
 
 /** Line totals of 999,990,000,000,000 minor units, just under the subtotal limit. */
-const buildLargestLine = (overrides) => buildLineItem({ quantity: 99_999, unitPriceMinor: 10 ** 10, ...overrides });
+const buildLargestLine = (overrides) =>
+  buildLineItem({ quantity: 99_999, unitPriceMinor: 10 ** 10, ...overrides });
 const SUBTOTAL_LIMIT_MESSAGE = /can add up to at most 10 trillion/;
 
 const getCheckboxLabels = () => screen.getAllByRole('checkbox').map((row) => row.props.accessibilityLabel);
@@ -32,7 +33,14 @@ describe('line sheet', () => {
     await pressButton('Done · $97.50');
 
     expect((await saveAndReadQuote(services)).lineItems).toMatchObject([
-      { name: 'Installation', description: 'Two fitters', quantity: 1.5, unit: 'hr', unitPriceMinor: 6500, optional: true },
+      {
+        name: 'Installation',
+        description: 'Two fitters',
+        quantity: 1.5,
+        unit: 'hr',
+        unitPriceMinor: 6500,
+        optional: true,
+      },
     ]);
   });
 
@@ -232,7 +240,9 @@ describe('library', () => {
     await pressButton('Add Site survey');
 
     expect(getLineLabels()).toEqual(['Site survey, 1 visit × $150.00, $150.00']);
-    expect(screen.getByText('Library prices in EUR keep their numbers and are not converted to USD.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Library prices in EUR keep their numbers and are not converted to USD.'),
+    ).toBeOnTheScreen();
   });
 
   it('leads from an empty library to a custom item', async () => {
@@ -257,7 +267,9 @@ describe('limits', () => {
   });
 
   it('refuses a toggle that takes the subtotal past its limit', async () => {
-    await openSavedQuote({ lineItems: [buildLargestLine({}), buildLargestLine({ name: 'Extra', optional: true })] });
+    await openSavedQuote({
+      lineItems: [buildLargestLine({}), buildLargestLine({ name: 'Extra', optional: true })],
+    });
     await pressButton(/^Extra/);
     await pressControl('switch', 'Optional');
 
@@ -266,7 +278,9 @@ describe('limits', () => {
   });
 
   it('refuses an Undo that takes the subtotal past its limit', async () => {
-    await openSavedQuote({ lineItems: [buildLargestLine({}), buildLargestLine({ name: 'Extra', optional: true })] });
+    await openSavedQuote({
+      lineItems: [buildLargestLine({}), buildLargestLine({ name: 'Extra', optional: true })],
+    });
     await pressButton(/^Labor/);
     await pressButton('Delete item');
     await pressButton(/^Extra/);

@@ -1,6 +1,9 @@
-import { buildLineItem } from '../../builders';
-import { fillField, pressButton } from '../../userActions';
+import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
 import { openNewQuote, openSavedQuote } from './editorActions';
+import { buildLineItem } from '../../builders';
+import { fillField, pressButton, resizeWindow } from '../../userActions';
 
 let mockRenderedTexts = [];
 
@@ -16,7 +19,8 @@ jest.mock('@/components/AppText', () => {
 });
 
 /** One text of each part of the editor. */
-const PART_TEXT = /^(Line \d+|Subtotal|New quote|Edit quote|Choose or add a client|Items|Custom item|Deposit|Save draft)$/;
+const PART_TEXT =
+  /^(Line \d+|Subtotal|New quote|Edit quote|Choose or add a client|Items|Custom item|Deposit|Save draft)$/;
 
 async function listRenderedParts(action) {
   mockRenderedTexts = [];
@@ -39,4 +43,21 @@ it('re-renders no other part when typing the title', async () => {
   await fillField('Title', 'K');
 
   expect(await listRenderedParts(() => fillField('Title', 'Ki'))).toEqual([]);
+});
+
+describe('with the keyboard open', () => {
+  const getClosedKeyboardState = jest.mocked(useKeyboardState).getMockImplementation();
+  afterEach(() => jest.mocked(useKeyboardState).mockImplementation(getClosedKeyboardState));
+
+  it('shows the totals on a large phone and hides them on a small one', async () => {
+    jest
+      .mocked(useKeyboardState)
+      .mockImplementation((selector) => selector({ isVisible: true, height: 260 }));
+    await openNewQuote();
+    expect(screen.getByLabelText('Total USD, $0.00')).toBeOnTheScreen();
+
+    await resizeWindow(320, 568);
+    expect(screen.queryByLabelText('Total USD, $0.00')).toBeNull();
+    expect(screen.getByRole('button', { name: 'Save draft' })).toBeOnTheScreen();
+  });
 });

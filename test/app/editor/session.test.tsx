@@ -1,9 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildClientInput, buildQuote } from '../../builders';
-import { launchApp, renderApp, restartApp, withRepositories } from '../../renderApp';
-import { seedQuote } from '../../seeds';
-import { fillField, findField, flushUpdates, openTab, pressButton, resizeWindow } from '../../userActions';
 import {
   addCustomItem,
   getLineLabels,
@@ -14,9 +10,12 @@ import {
   saveAndReadQuote,
   seedLibrary,
 } from './editorActions';
+import { buildClientInput, buildQuote } from '../../builders';
+import { launchApp, renderApp, restartApp, withRepositories } from '../../renderApp';
+import { seedQuote } from '../../seeds';
+import { fillField, findField, flushUpdates, openTab, pressButton, resizeWindow } from '../../userActions';
 
 const OFFER_TITLE = 'Continue your unsaved quote?';
-
 
 /** Kills the app, runs `operation` on its database, and launches it again. */
 async function restartAfter(services, operation) {
@@ -72,7 +71,10 @@ describe('saving', () => {
     expect(screen.getByRole('alert', { name: /^Couldn’t save/ })).toBeOnTheScreen();
 
     services.databaseFile.failsOnWrite = false;
-    expect(await saveAndReadQuote(services)).toMatchObject({ number: 'Q-2027-0001', lineItems: [{ name: 'Skirting' }] });
+    expect(await saveAndReadQuote(services)).toMatchObject({
+      number: 'Q-2027-0001',
+      lineItems: [{ name: 'Skirting' }],
+    });
   });
 });
 
@@ -228,13 +230,18 @@ describe('after the app is killed', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save draft' }));
     await flushUpdates();
 
-    expect(await readStoredData(services)).toMatchObject({ quotes: [{ title: 'Kitchen' }], editorDraft: null });
+    expect(await readStoredData(services)).toMatchObject({
+      quotes: [{ title: 'Kitchen' }],
+      editorDraft: null,
+    });
   });
 
   it('clears a client that was deleted meanwhile', async () => {
     const services = await openNewQuote(seedLibrary);
     await pressButton('Harbor Studio');
-    await restartAfter(services, async ({ clients }) => clients.deleteClient((await clients.listAllClients())[0].id));
+    await restartAfter(services, async ({ clients }) =>
+      clients.deleteClient((await clients.listAllClients())[0].id),
+    );
     await pressButton('Continue editing');
 
     expect((await saveAndReadQuote(services)).clientId).toBeNull();
@@ -264,7 +271,12 @@ describe('after the app is killed', () => {
 
   it('continues as a new quote when a restore removed the quote', async () => {
     const services = await renderApp(({ editorDrafts }) =>
-      editorDrafts.saveEditorDraft({ quoteId: 'removed', isNew: false, content: buildQuote(), priceAdjustments: [] }),
+      editorDrafts.saveEditorDraft({
+        quoteId: 'removed',
+        isNew: false,
+        content: buildQuote(),
+        priceAdjustments: [],
+      }),
     );
     await pressButton('Continue editing');
     expect(screen.getByText(/^The original quote was deleted/)).toBeOnTheScreen();

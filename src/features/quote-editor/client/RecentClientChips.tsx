@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import type { Repositories } from '@/database/openRepositories';
@@ -11,13 +13,14 @@ const RECENT_CLIENT_COUNT = 6;
 
 const readRecentClients = ({ clients }: Repositories) => clients.listRecentClients(RECENT_CLIENT_COUNT);
 
-/** Shown until the quote has a client. */
+/** Shown if the quote starts without a client. They stay after a choice, so nothing moves under the next tap. */
 export function RecentClientChips() {
   const dispatch = useAppDispatch();
   const { clientId } = useContentFields('clientId');
+  const [startsWithoutClient] = useState(clientId === null);
   const { data: clients = [] } = useRead(readRecentClients);
 
-  if (clientId !== null || clients.length === 0) {
+  if (!startsWithoutClient || clients.length === 0) {
     return null;
   }
   return (
@@ -25,6 +28,7 @@ export function RecentClientChips() {
       {clients.map((client) => (
         <Chip
           key={client.id}
+          icon={client.id === clientId ? 'check' : undefined}
           label={getClientName(client)}
           onPress={() => dispatch(changeContent({ clientId: client.id }))}
         />

@@ -88,13 +88,15 @@ export function DetailsSheet({ includesTitle, onClose }: DetailsSheetProps) {
         placeholder="If it isn’t the client’s address"
       />
       <FormSegmentedField control={control} name="template" label="Template" options={TEMPLATE_OPTIONS} />
-      <FieldRow><FormSegmentedField control={control} name="heading" label="Heading" options={HEADING_OPTIONS} />
-      <FormSegmentedField
-        control={control}
-        name="paperSize"
-        label="Paper size"
-        options={PAPER_SIZE_OPTIONS}
-      /></FieldRow>
+      <FieldRow>
+        <FormSegmentedField control={control} name="heading" label="Heading" options={HEADING_OPTIONS} />
+        <FormSegmentedField
+          control={control}
+          name="paperSize"
+          label="Paper size"
+          options={PAPER_SIZE_OPTIONS}
+        />
+      </FieldRow>
       <ListGroup>
         <FormSelectRow
           control={control}

@@ -1,6 +1,6 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type DragEndParams, type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { shallowEqual } from 'react-redux';
 
 import { RevealFieldContext } from '@/components/forms/FieldScrollView';
@@ -22,9 +22,9 @@ interface LineItemListProps {
 
 /**
  * The list's scroll gesture and the library's pan gesture activate at the same distance by default, and the
- * first cancels the other. During a drag the pan must win; at other times the list must scroll.
+ * first cancels the other. A shorter distance lets the pan win in the column of handles.
  */
-const DRAG_ACTIVATION_DISTANCE = 1;
+const DRAG_ACTIVATION_DISTANCE = 2;
 
 /** The editor's root list. Its data is only the ids, so typing in a line does not re-render it. */
 export function LineItemList({ header, footer, onPressLineItem }: LineItemListProps) {
@@ -35,17 +35,6 @@ export function LineItemList({ header, footer, onPressLineItem }: LineItemListPr
   const { listRef, headerRef, revealField, handleViewportHeight } = useHeaderFieldReveal(
     insets.paddingBottom,
   );
-  const [isDragging, setIsDragging] = useState(false);
-
-  function beginDrag() {
-    setIsDragging(true);
-    haptics.playFeedback('dragStart');
-  }
-
-  function endDrag({ from, to }: DragEndParams<string>) {
-    setIsDragging(false);
-    dispatch(moveLineItem(from, to));
-  }
 
   const renderRow = useCallback(
     ({ item, drag, isActive }: RenderItemParams<string>) => (
@@ -57,15 +46,16 @@ export function LineItemList({ header, footer, onPressLineItem }: LineItemListPr
   return (
     <DraggableFlatList
       ref={listRef}
+      testID="line-item-list"
       data={lineItemIds}
       keyExtractor={(lineItemId) => lineItemId}
       renderItem={renderRow}
       // The pan gesture starts only in the column of handles, so it never competes with chips or swipe-back.
       dragHitSlop={{ left: -insets.paddingHorizontal, width: sizes.touchTarget }}
-      activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : undefined}
-      autoscrollThreshold={2 * sizes.touchTarget}
-      onDragBegin={beginDrag}
-      onDragEnd={endDrag}
+      activationDistance={lineItemIds.length > 1 ? DRAG_ACTIVATION_DISTANCE : undefined}
+      autoscrollThreshold={sizes.touchTarget}
+      onDragBegin={() => haptics.playFeedback('dragStart')}
+      onDragEnd={({ from, to }) => dispatch(moveLineItem(from, to))}
       onContainerLayout={({ layout }) => handleViewportHeight(layout.height)}
       ListHeaderComponent={
         <View ref={headerRef} collapsable={false} style={styles.header}>
@@ -75,6 +65,7 @@ export function LineItemList({ header, footer, onPressLineItem }: LineItemListPr
       ListFooterComponent={
         <View style={[styles.footer, lineItemIds.length > 0 && styles.footerAfterRows]}>{footer}</View>
       }
+      windowSize={9}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.fill}
       style={styles.fill}

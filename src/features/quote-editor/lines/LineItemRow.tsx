@@ -77,8 +77,12 @@ export const LineItemRow = memo(function LineItemRow({
               {name}
             </AppText>
             <View style={styles.details}>
-              <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.quantity}>{quantity}</AppText>
-<AmountText variant="small" color="secondaryText">{unitPrice}</AmountText>
+              <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.quantity}>
+                {quantity}
+              </AppText>
+              <AmountText variant="small" color="secondaryText">
+                {unitPrice}
+              </AmountText>
               {tags.map((tag, tagIndex) => (
                 <Pill key={tagIndex} {...tag} />
               ))}

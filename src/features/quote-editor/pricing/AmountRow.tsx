@@ -18,9 +18,7 @@ export function AmountRow({ label, amount }: AmountRowProps) {
       <AppText {...TEXT_PROPS} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
-      <AmountText {...TEXT_PROPS}>
-        {amount}
-      </AmountText>
+      <AmountText {...TEXT_PROPS}>{amount}</AmountText>
     </View>
   );
 }
