@@ -135,7 +135,8 @@ test('prompts', async ({ page }) => {
 });
 
 test('failed write', async ({ page }) => {
-  await openNewQuote(page, { dataset: 'sample', writes: 'fail' });
+  await openPreview(page, { dataset: 'sample', writes: 'fail' });
+  await pressButton(page, 'New quote');
   await pressButton(page, 'Add Oak shelf');
   await captureScreen(page, 'editor-autosave-failed');
   await pressButton(page, 'Save draft');
@@ -146,6 +147,12 @@ test('failed read', async ({ page }) => {
   await openNewQuote(page, { dataset: 'sample', reads: 'fail' });
   await pressButton(page, 'Add from library');
   await captureScreen(page, 'editor-library-error');
+});
+
+test('slow read', async ({ page }) => {
+  await openNewQuote(page, { dataset: 'sample', reads: 'slow' });
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
+  await captureScreen(page, 'editor-loading');
 });
 
 test('longest content', async ({ page }) => {

@@ -13,7 +13,7 @@ export async function openNewQuote(seed = undefined) {
 }
 
 /** Opens the editor of the only quote, from the tabs. */
-export async function editFirstQuote() {
+async function editFirstQuote() {
   await openTab('Quotes');
   await pressButton(/^Q-2027-0001/);
   await pressButton('Edit');

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AmountText } from '@/components/AmountText';
 import { AppText } from '@/components/AppText';
@@ -26,6 +26,9 @@ interface LineItemRowProps {
   onPress: (lineItemId: string) => void;
 }
 
+/** With less room than this beside the amount, the amount wraps to its own line. */
+const MIN_DESCRIPTION_WIDTH = 120;
+
 /** Subscribes to its own line, so that editing one line re-renders no other. */
 export const LineItemRow = memo(function LineItemRow({
   lineItemId,
@@ -35,6 +38,7 @@ export const LineItemRow = memo(function LineItemRow({
 }: LineItemRowProps) {
   const { colors } = useTheme();
   const { formatMoney, formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const deleteLineItem = useDeleteLineItem();
   const currency = useAppSelector(selectCurrency);
@@ -72,7 +76,7 @@ export const LineItemRow = memo(function LineItemRow({
           onPress={() => onPress(lineItemId)}
           style={styles.row}
         >
-          <View style={styles.description}>
+          <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
             <AppText weight="semibold" numberOfLines={2}>
               {name}
             </AppText>
@@ -107,7 +111,7 @@ export const LineItemRow = memo(function LineItemRow({
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingLeft: sizes.touchTarget },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  description: { flexGrow: 1, flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, rowGap: 2 },
   quantity: { maxWidth: '100%' },
   handle: {

@@ -51,10 +51,12 @@ export function TotalsPanel() {
           </AppText>
         )}
         <View accessible role="group" aria-label={`Total ${currency}, ${total}`} style={styles.total}>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5}>
             Total {currency}
           </AppText>
-          <AmountText variant="metric">{total}</AmountText>
+          <AmountText variant="metric" maxFontSizeMultiplier={1.25}>
+            {total}
+          </AmountText>
         </View>
       </View>
       {hasOptionalItems && (
