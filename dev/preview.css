@@ -3,3 +3,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * On a phone, measureLayout ignores scrolling, and the drag list relies on that. react-native-web subtracts
+ * the scroll offset of every offset parent, so the list must not be one.
+ */
+[data-testid='line-item-list'] {
+  position: static !important;
+  transform: none !important;
+}

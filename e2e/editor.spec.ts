@@ -71,6 +71,19 @@ for (const reducedMotion of ['reduce', 'no-preference'] as const) {
   });
 }
 
+test('reorders lines in a scrolled list', async ({ page }) => {
+  await startQuoteWithLines(page);
+  await pressButton(page, 'Harbor Studio');
+  await page.getByRole('button', { name: /^Notes and terms/ }).scrollIntoViewIfNeeded();
+  await pressButton(page, 'Add Oil finish');
+
+  await dragLine(page, 3, 1);
+  await expectLineNames(page, ['Site survey', 'Oil finish', 'Installation', 'Oak shelf']);
+
+  await dragLine(page, 0, 2);
+  await expectLineNames(page, ['Oil finish', 'Installation', 'Site survey', 'Oak shelf']);
+});
+
 test('keeps focus and every character while a line is typed', async ({ page }) => {
   await startQuoteWithLines(page);
   await pressButton(page, 'Custom item');
