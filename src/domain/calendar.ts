@@ -33,7 +33,7 @@ export function getMonth(instant: Date): string {
   return lightFormat(instant, 'yyyy-MM');
 }
 
-export function parseMonth(month: string): Date {
+function parseMonth(month: string): Date {
   return parseCalendarDate(`${month}-01`);
 }
 
