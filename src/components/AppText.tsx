@@ -1,5 +1,7 @@
-import { Text, type TextProps } from 'react-native';
+import { useContext } from 'react';
 
+import { MaxFontScaleContext } from '@/theme/fontScale';
+import { MaxFontScaleContext } from '@/theme/fontScale';
 import { type ColorName, fontFamilies, textVariants } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -19,9 +21,10 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         textVariants[variant],

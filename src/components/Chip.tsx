@@ -46,7 +46,12 @@ export function Chip({ label, accessibilityLabel = label, icon, isSelected, onPr
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pressed: { opacity: 0.7, transform: [{ scale: 0.98 }] },
   chip: {
     minHeight: 36,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '@/theme/fontScale';
 import type { ColorName } from '@/theme/tokens';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { RowBody } from './RowBody';
 import { RowPressable, rowStyles } from './RowPressable';
-import { RowText } from './RowText';
 
 interface ListRowProps {
   title: string;
@@ -14,6 +14,7 @@ interface ListRowProps {
   titleColor?: ColorName;
   /** The current value, shown at the end of the row. */
   value?: string;
+  /** A decoration, which is omitted where large text needs its room. */
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; null leaves that end empty. */
   trailing?: ReactNode;
@@ -21,6 +22,9 @@ interface ListRowProps {
   accessibilityLabel?: string;
   onPress?: () => void;
 }
+
+/** The window width, divided by the text scale, below which `leading` would make words break. */
+const MIN_WIDTH_FOR_LEADING = 180;
 
 export function ListRow({
   title,
@@ -32,17 +36,12 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
+  const showsLeading = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_LEADING;
   const showsChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <>
-      {leading}
-      <RowText title={title} subtitle={subtitle} titleColor={titleColor} />
-      {value ? (
-        <AppText variant="small" color="secondaryText" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+      {showsLeading && leading}
+      <RowBody title={title} subtitle={subtitle} titleColor={titleColor} value={value} trailing={trailing} />
       {showsChevron && <Icon name="chevron-right" size={18} color="inputBorder" />}
     </>
   );
@@ -59,7 +58,3 @@ export function ListRow({
     </RowPressable>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { maxWidth: '55%' },
-});

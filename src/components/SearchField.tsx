@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { MaxFontScaleContext } from '@/theme/fontScale';
 import { radii, sizes, spacing, textVariants } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 /** Holds its own text, so that a slow parent never drops a character. Change its `key` to clear it. */
 export function SearchField({ accessibilityLabel, placeholder, onChangeText }: SearchFieldProps) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [text, setText] = useState('');
 
   function changeText(nextText: string) {
@@ -37,7 +39,7 @@ export function SearchField({ accessibilityLabel, placeholder, onChangeText }: S
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.input, { color: colors.text }]}
       />
       {text !== '' && (

@@ -5,8 +5,8 @@ import { radii } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
+import { RowBody } from './RowBody';
 import { RowPressable } from './RowPressable';
-import { RowText } from './RowText';
 
 interface SelectableRowProps {
   role: 'checkbox' | 'radio';
@@ -17,7 +17,7 @@ interface SelectableRowProps {
   accessibilityLabel?: string;
   isChecked: boolean;
   onPress: () => void;
-  /** Content of any height, shown instead of the title and subtitle. */
+  /** Content of any height, shown instead of the title, subtitle and `trailing`. */
   children?: ReactNode;
 }
 
@@ -47,8 +47,7 @@ export function SelectableRow({
       <View style={[styles.mark, markColors]}>
         {isChecked && <Icon name="check" size={15} color="onPrimary" />}
       </View>
-      {children ?? <RowText title={title} subtitle={subtitle} />}
-      {trailing}
+      {children ?? <RowBody title={title} subtitle={subtitle} trailing={trailing} />}
     </RowPressable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useFontScale } from '@/theme/fontScale';
 import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -33,7 +34,7 @@ export function Tile({
   children,
 }: TileProps) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { handlePress } = useGuardedPress(onPress);
   const appearance = {
     flexBasis: minWidth * fontScale,

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 interface FieldRowProps {
@@ -11,7 +12,7 @@ const MIN_FIELD_WIDTH = 104;
 
 /** Short fields side by side, which wrap on narrow screens and at large text sizes. */
 export function FieldRow({ children }: FieldRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const cellStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
     <View style={styles.row}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { radii, shadows, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -21,7 +22,7 @@ export function BottomBar({ bottomInset, children }: BottomBarProps) {
         { paddingHorizontal, paddingBottom: bottomInset + spacing.md, backgroundColor: colors.card },
       ]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_TITLE_FONT_SCALE } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
@@ -26,7 +27,7 @@ export function ScreenHeader({ title, onBack, action, edgeInset }: ScreenHeaderP
             variant="header"
             align="center"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
           </AppText>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE, MAX_TITLE_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from '../AppText';
@@ -44,14 +45,16 @@ export function SheetContent({
 
   return (
     <View style={{ maxHeight, height: layout === 'list' ? maxHeight : undefined, paddingBottom }}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="title" numberOfLines={3} style={styles.fill}>
-          {title}
-        </AppText>
-        {headerAction}
-        <IconButton icon="x" color="secondaryText" label="Close" onPress={onClose} />
-      </View>
-      {toolbar ? <View style={styles.bar}>{toolbar}</View> : null}
+      <MaxFontScaleContext value={MAX_TITLE_FONT_SCALE}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+            {title}
+          </AppText>
+          {headerAction}
+          <IconButton icon="x" color="secondaryText" label="Close" onPress={onClose} />
+        </View>
+        {toolbar ? <View style={styles.bar}>{toolbar}</View> : null}
+      </MaxFontScaleContext>
       {layout === 'list' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -59,7 +62,9 @@ export function SheetContent({
           {children}
         </FieldScrollView>
       )}
-      {footer ? <View style={styles.bar}>{footer}</View> : null}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        {footer ? <View style={styles.bar}>{footer}</View> : null}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { CurrencyCode } from '@/domain/currency';
 import { formatMoney, formatNumber, joinNonEmpty } from '@/domain/formatting';
 import type { LineItem } from '@/domain/lineItem';
 import { calculateLineTotal } from '@/domain/totals';
+import { useFontScale } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 interface PricedLineTextProps {
@@ -15,13 +16,17 @@ interface PricedLineTextProps {
   locale: string;
 }
 
+/** At the default text size. With less room, the amount wraps below the name. */
+const MIN_NAME_WIDTH = 130;
+
 /** A line as the client agrees to it, so none of its text is truncated. */
 export function PricedLineText({ name, lineItem, currency, locale }: PricedLineTextProps) {
+  const fontScale = useFontScale();
   const quantity = joinNonEmpty([formatNumber(lineItem.quantity, locale), lineItem.unit], ' ');
   return (
     <View style={styles.column}>
       <View style={styles.heading}>
-        <AppText weight="semibold" style={styles.name}>
+        <AppText weight="semibold" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
           {name}
         </AppText>
         <AmountText weight="semibold">
@@ -43,5 +48,5 @@ export function PricedLineText({ name, lineItem, currency, locale }: PricedLineT
 const styles = StyleSheet.create({
   column: { flex: 1 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130, minWidth: 0 },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

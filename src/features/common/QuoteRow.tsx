@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AmountText } from '@/components/AmountText';
 import { AppText } from '@/components/AppText';
 import { RowPressable } from '@/components/RowPressable';
-import type { QuoteSummary } from '@/domain/quoteSummary';
 import { joinNonEmpty } from '@/domain/formatting';
+import type { QuoteSummary } from '@/domain/quoteSummary';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useFontScale } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 import { StatusPill } from './StatusPill';
@@ -19,6 +20,9 @@ interface QuoteRowProps {
   onPress: (quoteId: string) => void;
 }
 
+/** At the default text size. With less room, the total and the status wrap below the text. */
+const MIN_TEXT_WIDTH = 110;
+
 export const QuoteRow = memo(function QuoteRow({
   quote,
   hidesClient,
@@ -26,6 +30,9 @@ export const QuoteRow = memo(function QuoteRow({
   onPress,
 }: QuoteRowProps) {
   const { formatMoney, formatDate } = useFormatters();
+  const fontScale = useFontScale();
+  const lineCount = Math.round(Math.max(1, fontScale));
+  const lineStartStyle = [styles.lineStart, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
   const heading = hidesClient ? quote.title || 'Untitled' : quote.clientName || 'No client';
   const subheading = hidesClient ? '' : quote.title;
   const total = formatMoney(quote.totalMinor, quote.currency);
@@ -42,7 +49,7 @@ export const QuoteRow = memo(function QuoteRow({
       style={styles.row}
     >
       <View style={styles.line}>
-        <AppText weight="semibold" numberOfLines={1} style={styles.lineStart}>
+        <AppText weight="semibold" numberOfLines={lineCount} style={lineStartStyle}>
           {heading}
         </AppText>
         <View style={styles.total}>
@@ -53,12 +60,12 @@ export const QuoteRow = memo(function QuoteRow({
         </View>
       </View>
       {subheading ? (
-        <AppText variant="small" color="secondaryText" numberOfLines={1}>
+        <AppText variant="small" color="secondaryText" numberOfLines={lineCount}>
           {subheading}
         </AppText>
       ) : null}
       <View style={styles.line}>
-        <View style={[styles.lineStart, styles.details]}>
+        <View style={[lineStartStyle, styles.details]}>
           <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.number}>
             {quote.number} ·
           </AppText>
@@ -75,7 +82,7 @@ export const QuoteRow = memo(function QuoteRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  lineStart: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  lineStart: { flexGrow: 1, flexShrink: 1 },
   total: {
     flexDirection: 'row',
     flexWrap: 'wrap',

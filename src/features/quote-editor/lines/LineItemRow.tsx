@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AmountText } from '@/components/AmountText';
 import { AppText } from '@/components/AppText';
@@ -11,6 +11,7 @@ import { joinNonEmpty } from '@/domain/formatting';
 import { getLineItemName } from '@/domain/lineItem';
 import { calculateLineTotal } from '@/domain/totals';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useFontScale } from '@/theme/fontScale';
 import { sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -38,7 +39,7 @@ export const LineItemRow = memo(function LineItemRow({
 }: LineItemRowProps) {
   const { colors } = useTheme();
   const { formatMoney, formatNumber } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const dispatch = useAppDispatch();
   const deleteLineItem = useDeleteLineItem();
   const currency = useAppSelector(selectCurrency);

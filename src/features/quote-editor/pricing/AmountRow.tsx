@@ -9,8 +9,7 @@ interface AmountRowProps {
   amount: string;
 }
 
-/** The rows are pinned, so at the full text scale they would cover most of the form. */
-const TEXT_PROPS = { variant: 'caption', color: 'secondaryText', maxFontSizeMultiplier: 1.5 } as const;
+const TEXT_PROPS = { variant: 'caption', color: 'secondaryText' } as const;
 
 export function AmountRow({ label, amount }: AmountRowProps) {
   return (

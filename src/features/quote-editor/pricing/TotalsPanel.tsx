@@ -51,10 +51,10 @@ export function TotalsPanel() {
           </AppText>
         )}
         <View accessible role="group" aria-label={`Total ${currency}, ${total}`} style={styles.total}>
-          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.5}>
+          <AppText variant="caption" color="secondaryText">
             Total {currency}
           </AppText>
-          <AmountText variant="metric" maxFontSizeMultiplier={1.25}>
+          <AmountText variant="metric" maxFontSizeMultiplier={1.1}>
             {total}
           </AmountText>
         </View>
