@@ -281,12 +281,20 @@ describe('undo', () => {
     expect(screen.queryByRole('button', { name: 'Undo last restore' })).toBeNull();
   });
 
-  it('says what is lost, and changes nothing when cancelled', async () => {
+  it('says what is lost', async () => {
     const services = await openBackupScreen();
     await restoreBackupFile(services, backupText);
 
     await pressButton('Undo last restore');
+
     expect(screen.getByText(/everything you added or changed since, will be lost/)).toBeOnTheScreen();
+  });
+
+  it('changes nothing when cancelled', async () => {
+    const services = await openBackupScreen();
+    await restoreBackupFile(services, backupText);
+
+    await pressButton('Undo last restore');
     await pressButton('Cancel');
 
     expect((await readStoredCompany(services)).name).toBe('Birch Roofing');

@@ -61,13 +61,20 @@ it('pins favorites and leaves out archived clients', async () => {
   expect(listClientNames()).toEqual(['Linden Café', 'École Moreau', 'Harbor Studio']);
 });
 
-it('moves a starred client to the favorites, with a haptic', async () => {
-  const { haptics } = await openClients();
+it('moves a starred client to the favorites', async () => {
+  await openClients();
 
   await pressControl('checkbox', 'Favorite Harbor Studio');
 
   expect(listClientNames()).toEqual(['Harbor Studio', 'Linden Café', 'École Moreau']);
   expect(screen.getByRole('checkbox', { name: 'Favorite Harbor Studio' })).toBeChecked();
+});
+
+it('plays a haptic when a star is pressed', async () => {
+  const { haptics } = await openClients();
+
+  await pressControl('checkbox', 'Favorite Harbor Studio');
+
   expect(haptics.playedKinds).toEqual(['selection']);
 });
 
@@ -140,7 +147,17 @@ it('exports the clients through the share sheet', async () => {
   );
 });
 
-it('shows the detail beside the list on a tablet, and keeps the selection on rotation', async () => {
+it('shows the detail beside the list on a tablet', async () => {
+  await openClients();
+  await resizeWindow(1180, 820);
+
+  await pressButton(/^Harbor Studio/);
+
+  expect(screen.getByRole('heading', { name: 'Harbor Studio' })).toBeOnTheScreen();
+  expect(await findField('Search clients')).toBeOnTheScreen();
+});
+
+it('keeps the selection on rotation', async () => {
   await openClients();
   await resizeWindow(1180, 820);
   await pressButton(/^Harbor Studio/);
@@ -149,7 +166,6 @@ it('shows the detail beside the list on a tablet, and keeps the selection on rot
   await resizeWindow(1180, 820);
 
   expect(screen.getByRole('heading', { name: 'Harbor Studio' })).toBeOnTheScreen();
-  expect(await findField('Search clients')).toBeOnTheScreen();
 });
 
 it('selects the first client when a tablet has no selection', async () => {

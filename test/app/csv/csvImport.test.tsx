@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { buildClientInput } from '../../builders';
-import { renderApp } from '../../renderApp';
-import { openTab, pressButton, pressControl, pressRadio } from '../../userActions';
+import { createServices, launchApp, renderApp } from '../../renderApp';
+import { flushUpdates, openTab, pressButton, pressControl, pressRadio } from '../../userActions';
 
 const CLIENT_CSV = `Company,Contact name,Email
 Birch & Vine,Nora Quinn,nora@birchvine.example
@@ -101,14 +102,21 @@ describe('preview', () => {
 });
 
 describe('import', () => {
-  it('reports the result and lists the new clients', async () => {
+  it('reports the result', async () => {
     await openPreview('clients', CLIENT_CSV, seedClient);
 
     await pressButton('Import 2 clients');
 
     expect(await screen.findByText('2 clients imported')).toBeOnTheScreen();
     expect(screen.getByText('2 rows were already here. 1 row was skipped.')).toBeOnTheScreen();
+  });
+
+  it('lists the new clients', async () => {
+    await openPreview('clients', CLIENT_CSV, seedClient);
+
+    await pressButton('Import 2 clients');
     await pressButton('Done');
+
     expect(screen.getByRole('button', { name: 'Birch & Vine, Nora Quinn' })).toBeOnTheScreen();
   });
 
@@ -147,6 +155,63 @@ describe('import', () => {
     expect(await screen.findByText(/^The import failed, and nothing was added\./)).toBeOnTheScreen();
     await pressButton('Import 150 clients');
     expect(await screen.findByText('150 clients imported')).toBeOnTheScreen();
+  });
+});
+
+describe('going back', () => {
+  /** Starts an import that waits at its first INSERT until `resumeImport` is called. */
+  async function startSuspendedImport() {
+    const backListeners = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    });
+    let resumeImport;
+    const resumption = new Promise((resolve) => (resumeImport = resolve));
+    const services = await createServices();
+    const { open } = services.databaseFile;
+    services.databaseFile.open = async () => {
+      const connection = await open();
+      async function executeSql(sql, parameters) {
+        if (sql.startsWith('INSERT INTO "clients"')) await resumption;
+        return connection.executeSql(sql, parameters);
+      }
+      return { ...connection, executeSql };
+    };
+
+    await launchApp(services);
+    await openTab('Clients');
+    await pressButton('Import from CSV');
+    await chooseFile(services, CLIENT_CSV);
+    await pressButton('Import 3 clients');
+
+    async function pressSystemBack() {
+      act(() => void [...backListeners].reverse().some((listener) => listener()));
+      await flushUpdates();
+    }
+    return { resumeImport, pressSystemBack };
+  }
+
+  afterEach(() => BackHandler.addEventListener.mockRestore());
+
+  it('is blocked while the import runs', async () => {
+    const { pressSystemBack } = await startSuspendedImport();
+
+    await pressSystemBack();
+
+    expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeVisible();
+    expect(screen.getByRole('alert')).toHaveTextContent('The import is still running. Please wait a moment.');
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+  });
+
+  it('is allowed again once the import has finished', async () => {
+    const { resumeImport, pressSystemBack } = await startSuspendedImport();
+    resumeImport();
+    await screen.findByText('3 clients imported');
+
+    await pressSystemBack();
+
+    expect(screen.getByRole('button', { name: 'Birch & Vine, Nora Quinn' })).toBeOnTheScreen();
   });
 });
 

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listButtonLabels, openLibrary, seedLibrary } from './openLibrary';
 import { buildServiceInput } from '../../builders';
-import { fillField, findField, pressButton, pressControl, pressRadio } from '../../userActions';
+import { fillField, findField, flushUpdates, pressButton, pressControl, pressRadio } from '../../userActions';
 
 it.each([
   ['Packages', 'No packages yet', 'New package'],
@@ -105,6 +105,45 @@ describe('packages', () => {
     expect(screen.getByText('No packages yet')).toBeOnTheScreen();
     await pressRadio('Services');
     expect(listButtonLabels(/\$/)).toEqual(['Installation, $65.00 per hr', 'Site survey, $150.00 per visit']);
+  });
+});
+
+describe('the limit of 500 services in a package', () => {
+  /** Opens a package of `itemCount` services, and presses one more service in its picker. */
+  async function addServiceToPackage(itemCount) {
+    await openLibrary('Packages', async ({ services, packages }) => {
+      const items = [];
+      for (let index = 0; index < itemCount; index++) {
+        const { id } = await services.createService(buildServiceInput({ name: `Part ${index}` }));
+        items.push({ serviceId: id, quantity: 1 });
+      }
+      await services.createService(buildServiceInput({ name: 'Assembly' }));
+      await packages.createPackage({ name: 'Fit-out', description: '', items });
+    });
+    await pressButton(/^Fit-out/);
+    // A query by role takes seconds among this many rows.
+    for (const text of ['Add services', 'Assembly']) {
+      fireEvent.press(await screen.findByText(text));
+      await flushUpdates();
+    }
+  }
+
+  it('saves a package with the 500th service', async () => {
+    await addServiceToPackage(499);
+
+    for (const text of ['Done (500)', 'Save']) {
+      fireEvent.press(screen.getByText(text));
+      await flushUpdates();
+    }
+
+    expect(listButtonLabels(/^Fit-out/)).toEqual(['Fit-out, 500 services, $75,000.00 USD']);
+  });
+
+  it('refuses the 501st service', async () => {
+    await addServiceToPackage(500);
+
+    expect(screen.getByText('A package holds at most 500 services.')).toBeOnTheScreen();
+    expect(screen.getByText('Done (500)')).toBeOnTheScreen();
   });
 });
 

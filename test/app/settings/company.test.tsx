@@ -90,13 +90,20 @@ describe('company details', () => {
 });
 
 describe('logo', () => {
-  it('adds a logo and keeps the typed text', async () => {
+  it('shows an added logo', async () => {
     const services = await openSettingsRow('Company');
-    await fillField('Company name', 'Alder Joinery');
 
     await pressButton('Add logo');
 
     expect(getShownLogo()).toContain(services.photos.pngBase64);
+  });
+
+  it('keeps the typed text when a logo is added', async () => {
+    await openSettingsRow('Company');
+    await fillField('Company name', 'Alder Joinery');
+
+    await pressButton('Add logo');
+
     expect(await findField('Company name')).toHaveDisplayValue('Alder Joinery');
   });
 
@@ -164,14 +171,22 @@ describe('logo', () => {
     },
   );
 
-  it('explains denied photo access and opens the system settings', async () => {
+  it('explains how to allow photo access after a denial', async () => {
     const services = await openSettingsRow('Company');
     services.photos.outcome = 'denied';
 
     await pressButton('Add logo');
-    await pressButton('Open Settings');
 
     expect(screen.getByText(/choose Photos and allow access/)).toBeVisible();
+  });
+
+  it('opens the system settings after a denial', async () => {
+    const services = await openSettingsRow('Company');
+    services.photos.outcome = 'denied';
+    await pressButton('Add logo');
+
+    await pressButton('Open Settings');
+
     expect(services.links.openSettingsCount).toBe(1);
   });
 

@@ -26,7 +26,7 @@ describe('Settings tab', () => {
     }
   });
 
-  it('shows the version and the privacy statement in About', async () => {
+  it('opens About', async () => {
     await openSettingsRow('About');
 
     expect(screen.getByText('Version 1.0.0')).toBeVisible();
