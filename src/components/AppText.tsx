@@ -1,6 +1,6 @@
 import { useContext } from 'react';
+import { Text, type TextProps } from 'react-native';
 
-import { MaxFontScaleContext } from '@/theme/fontScale';
 import { MaxFontScaleContext } from '@/theme/fontScale';
 import { type ColorName, fontFamilies, textVariants } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
