@@ -24,7 +24,10 @@ test('dashboard with a backup due', async ({ page }) => {
     .getByRole('button', { name: /favorite/i })
     .first()
     .click();
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: /^Backup/ }).waitFor();
   await openPreview(page, { now: '2027-04-25T19:00:00-07:00' });
+  await page.getByText('Time for a backup').waitFor();
   await captureScreen(page, 'dashboard-backup-reminder');
 });
 

@@ -43,6 +43,11 @@ test('first quote', async ({ page }) => {
   await captureScreen(page, 'editor-library-empty');
   await pressButton(page, 'Custom item');
   await captureScreen(page, 'editor-line-new');
+  await pressButton(page, 'Save to library');
+  await captureScreen(page, 'editor-line-library-refused');
+  await fillField(page, 'Name', 'Site survey');
+  await pressButton(page, 'Save to library');
+  await captureScreen(page, 'editor-line-library-saved');
 });
 
 test('filled quote', async ({ page }) => {
@@ -83,6 +88,9 @@ test('client and details', async ({ page }) => {
   await closeSheet(page);
   await pressButton(page, /^Details/);
   await captureScreen(page, 'editor-details');
+  await pressButton(page, /^Language/);
+  await captureScreen(page, 'editor-language');
+  await closeSheet(page);
   await pressButton(page, /^Currency/);
   await captureScreen(page, 'editor-currency');
   await chooseRadio(page, /^JPY/);
@@ -100,6 +108,8 @@ test('discount, tax, deposit and notes', async ({ page }) => {
   await closeSheet(page);
   await pressButton(page, /^Tax/);
   await captureScreen(page, 'editor-tax');
+  await pressButton(page, 'Add a second tax');
+  await captureScreen(page, 'editor-second-tax');
   await closeSheet(page);
   await pressButton(page, /^Deposit/);
   await chooseRadio(page, 'Percentage');
@@ -127,6 +137,9 @@ test('prompts', async ({ page }) => {
   await openNewQuote(page);
   await fillField(page, 'Title', 'Kitchen shelves');
   await pressButton(page, 'Add Oak shelf');
+  await pressButton(page, 'Preview');
+  await captureScreen(page, 'editor-preview');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await captureScreen(page, 'editor-discard-prompt');
   await openPreview(page);
@@ -147,6 +160,9 @@ test('failed read', async ({ page }) => {
   await openNewQuote(page, { dataset: 'sample', reads: 'fail' });
   await pressButton(page, 'Add from library');
   await captureScreen(page, 'editor-library-error');
+  await closeSheet(page);
+  await pressButton(page, 'Choose or add a client');
+  await captureScreen(page, 'editor-client-error');
 });
 
 test('slow read', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHasRoomForDecoration } from '@/theme/fontScale';
 import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -20,10 +21,11 @@ interface BannerProps {
 /** A prominent suggestion that leads to another screen. */
 export function Banner({ icon, title, message, onPress, dismissal }: BannerProps) {
   const { colors } = useTheme();
+  const showsIcon = useHasRoomForDecoration();
   return (
     <View style={[styles.banner, { backgroundColor: colors.accentTint }]}>
       <ScalePressable aria-label={`${title}, ${message}`} onPress={() => onPress()} style={styles.content}>
-        <IconTile icon={icon} isSolid />
+        {showsIcon && <IconTile icon={icon} isSolid />}
         <RowText title={title} subtitle={message} />
         {!dismissal && <Icon name="arrow-right" />}
       </ScalePressable>

@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
+
+import { useScreenInsets } from './layout/screenInsets';
 
 interface ChipRowProps {
   children: ReactNode;
 }
 
-/** Chips that scroll sideways, into the page gutter on both sides. */
+/** Chips that scroll sideways, to the edges of their screen or sheet. */
 export function ChipRow({ children }: ChipRowProps) {
+  const { paddingHorizontal } = useScreenInsets();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      style={[styles.scrollView, { marginHorizontal: -paddingHorizontal }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal }]}
     >
       {children}
     </ScrollView>
@@ -23,6 +26,6 @@ export function ChipRow({ children }: ChipRowProps) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.gutter },
-  content: { gap: spacing.sm, paddingHorizontal: sizes.gutter },
+  scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useFontScale } from '@/theme/fontScale';
+import { useHasRoomForDecoration } from '@/theme/fontScale';
 import type { ColorName } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -23,9 +23,6 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-/** The window width, divided by the text scale, below which `leading` would make words break. */
-const MIN_WIDTH_FOR_LEADING = 180;
-
 export function ListRow({
   title,
   subtitle,
@@ -36,7 +33,7 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
-  const showsLeading = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_LEADING;
+  const showsLeading = useHasRoomForDecoration();
   const showsChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <>

@@ -25,8 +25,10 @@ const TONE_ICONS: Record<NoticeTone, IconName> = {
 /** A message that stays beside the content that it is about. */
 export function Notice({ message, tone = 'accent', action }: NoticeProps) {
   const { colors } = useTheme();
+  // The tint of the dark `warning` color is brown, not amber.
+  const tintColor = tone === 'warning' ? colors.star : colors[tone];
   return (
-    <View style={[styles.notice, { backgroundColor: getTint(colors[tone]) }]}>
+    <View style={[styles.notice, { backgroundColor: getTint(tintColor) }]}>
       <Icon name={TONE_ICONS[tone]} size={18} color={tone} />
       <AppText variant="small" aria-live="polite" style={styles.message}>
         {message}

@@ -14,3 +14,10 @@ export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 export function useFontScale(): number {
   return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
+
+/** The window width, divided by the text scale, below which an icon beside text would make its words break. */
+const MIN_WIDTH_FOR_DECORATION = 200;
+
+export function useHasRoomForDecoration(): boolean {
+  return useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_DECORATION;
+}

@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 
 import { ListCell } from '../ListCell';
 import { SectionHeader } from '../SectionHeader';
+import { ItemList } from './ItemList';
 import { useScreenInsets } from './screenInsets';
 
 interface GroupedListProps<Item> {
@@ -16,7 +16,6 @@ interface GroupedListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   onEndReached?: () => void;
-  /** The list scrolls to the top when this changes, as for a new search or filter. */
   scrollResetKey?: string;
 }
 
@@ -31,11 +30,6 @@ export function GroupedList<Item extends { id: string }>({
   scrollResetKey,
 }: GroupedListProps<Item>) {
   const insets = useScreenInsets();
-  const listRef = useRef<FlashListRef<Item>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
 
   function isInSameSection(item: Item, otherItem: Item | undefined) {
     return otherItem !== undefined && getSectionTitle?.(item) === getSectionTitle?.(otherItem);
@@ -54,19 +48,13 @@ export function GroupedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <ItemList
       data={items}
-      keyExtractor={(item) => item.id}
       renderItem={renderCell}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      // Otherwise a row that is added at the top stays scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      scrollResetKey={scrollResetKey}
       contentContainerStyle={insets}
     />
   );

@@ -9,6 +9,7 @@ import { sizes, spacing } from '@/theme/tokens';
 import { AppText } from '../AppText';
 import { FieldScrollView } from '../forms/FieldScrollView';
 import { IconButton } from '../IconButton';
+import { Separator } from '../Separator';
 import { SHEET_HANDLE_HEIGHT } from './SheetHandle';
 
 export interface SheetContentProps {
@@ -39,7 +40,7 @@ export function SheetContent({
 }: SheetContentProps) {
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const maxHeight = useWindowDimensions().height - safeArea.top - SHEET_HANDLE_HEIGHT - spacing.xxl;
+  const maxHeight = useWindowDimensions().height - safeArea.top - SHEET_HANDLE_HEIGHT - spacing.sm;
   // The padding grows the sheet by the keyboard's height, which lifts its content above the keyboard.
   const paddingBottom = Math.max(keyboardHeight, safeArea.bottom) + spacing.md;
 
@@ -56,7 +57,10 @@ export function SheetContent({
         {toolbar ? <View style={styles.bar}>{toolbar}</View> : null}
       </MaxFontScaleContext>
       {layout === 'list' ? (
-        <View style={styles.fill}>{children}</View>
+        <>
+          <View style={styles.fill}>{children}</View>
+          {footer ? <Separator /> : null}
+        </>
       ) : (
         <FieldScrollView contentStyle={layout === 'form' ? styles.formContent : styles.rowsContent}>
           {children}

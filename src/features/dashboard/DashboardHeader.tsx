@@ -5,12 +5,16 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { IconTile } from '@/components/IconTile';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
+import { useFontScale } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 interface DashboardHeaderProps {
   companyName: string;
   children: ReactNode;
 }
+
+/** At the default text size. With less room, `children` wrap below the name. */
+const MIN_IDENTITY_WIDTH = 160;
 
 function getGreeting(hour: number): string {
   if (hour < 12) {
@@ -21,9 +25,10 @@ function getGreeting(hour: number): string {
 
 export function DashboardHeader({ companyName, children }: DashboardHeaderProps) {
   const { clock } = useDeviceServices();
+  const fontScale = useFontScale();
   return (
     <View style={styles.header}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}>
         {companyName ? <Avatar name={companyName} /> : <IconTile icon="file-text" isRound />}
         <View style={styles.names}>
           <AppText variant="caption" color="secondaryText">
@@ -51,7 +56,6 @@ const styles = StyleSheet.create({
     // Far larger than the month picker's, which then grows only when it wraps onto a row of its own.
     flexGrow: 1000,
     flexShrink: 1,
-    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

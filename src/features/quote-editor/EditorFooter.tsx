@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { MAX_BAR_FONT_SCALE } from '@/theme/fontScale';
 
 import { TotalsPanel } from './pricing/TotalsPanel';
 import { SessionNotice } from './SessionNotice';
@@ -14,8 +15,12 @@ interface EditorFooterProps {
 /** With less height than this above the keyboard, the totals would leave no room for the focused field. */
 const MIN_HEIGHT_FOR_TOTALS = 480;
 
+/** The window width, divided by the bar's text scale, below which full-size buttons would stack. */
+const MIN_FULL_SIZE_WIDTH = 295;
+
 export function EditorFooter({ onSave }: EditorFooterProps) {
-  const { height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isCompact = width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_FULL_SIZE_WIDTH;
   const hidesTotals = useKeyboardState(
     (keyboard) => keyboard.isVisible && height - keyboard.height < MIN_HEIGHT_FOR_TOTALS,
   );
@@ -25,8 +30,18 @@ export function EditorFooter({ onSave }: EditorFooterProps) {
       {!hidesTotals && <SessionNotice />}
       {!hidesTotals && <TotalsPanel />}
       <ButtonRow>
-        <Button label="Save draft" variant="tinted" onPress={() => onSave({ startSharing: false })} />
-        <Button label="Save & share" icon="share" onPress={() => onSave({ startSharing: true })} />
+        <Button
+          label="Save draft"
+          variant="tinted"
+          isCompact={isCompact}
+          onPress={() => onSave({ startSharing: false })}
+        />
+        <Button
+          label="Save & share"
+          icon={isCompact ? undefined : 'share'}
+          isCompact={isCompact}
+          onPress={() => onSave({ startSharing: true })}
+        />
       </ButtonRow>
     </>
   );

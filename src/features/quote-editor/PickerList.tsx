@@ -1,19 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ItemList } from '@/components/layout/ItemList';
 import { ReadFallback } from '@/components/ReadFallback';
 import { Separator } from '@/components/Separator';
 import type { Read } from '@/hooks/useRead';
 import { sizes } from '@/theme/tokens';
 
 interface PickerListProps<Item> {
-  read: Read<Item[]>;
+  read: Read<Item[]> & { loadNextPage: () => void };
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
-  /** A change returns the list to its top, as after a new search. */
   scrollResetKey: string;
-  onEndReached: () => void;
 }
 
 /** The paged rows of a picker sheet, with their loading, failed and empty states. */
@@ -22,7 +20,6 @@ export function PickerList<Item extends { id: string }>({
   renderItem,
   emptyState,
   scrollResetKey,
-  onEndReached,
 }: PickerListProps<Item>) {
   if (!read.data?.length) {
     return (
@@ -32,17 +29,12 @@ export function PickerList<Item extends { id: string }>({
     );
   }
   return (
-    <FlashList
-      key={scrollResetKey}
+    <ItemList
       data={read.data}
-      keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       ItemSeparatorComponent={Separator}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      onEndReached={read.loadNextPage}
+      scrollResetKey={scrollResetKey}
     />
   );
 }

@@ -35,7 +35,7 @@ export function DocumentCard({ quoteDocument, isCropped }: DocumentCardProps) {
         style={({ pressed }) => [styles.overlay, pressed && { backgroundColor: getTint(colors.primary) }]}
       >
         <View style={[styles.badge, { backgroundColor: colors.accentTint }]}>
-          <Icon name="maximize-2" size={14} />
+          <Icon name="maximize-2" size={12} />
         </View>
       </Pressable>
     </View>
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.card,
   },
-  badge: { padding: 6, borderRadius: radii.full },
+  badge: { padding: spacing.xs, borderRadius: radii.full },
 });

@@ -9,7 +9,7 @@ export function createRestartConfirmation(quote: Quote, today: string) {
   const lapsedDate = formatShortDate(quote.validUntil, today);
   const restartedDate = formatShortDate(restartValidity(quote, today).validUntil, today);
   return {
-    title: 'Restart the validity?',
+    title: 'This draft is out of date',
     message: `This draft was valid until ${lapsedDate}. Dated today, it will be valid until ${restartedDate}.`,
     confirmLabel: 'Restart from today',
   };

@@ -68,6 +68,11 @@ export function SignatureField({ form, labels }: SignatureFieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  footer: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'flex-start' },
+  footer: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginRight: -spacing.sm,
+  },
   message: { flex: 1, paddingTop: spacing.md },
 });

@@ -58,7 +58,6 @@ export function ClientPickerSheet({ selectedClientId, onSelect, onCreate, onClos
       <PickerList
         scrollResetKey={searchText}
         read={clientList}
-        onEndReached={clientList.loadNextPage}
         emptyState={<EmptyState icon="search" title="No clients found" message="Add them as a new client." />}
         renderItem={(client) => (
           <ListRow

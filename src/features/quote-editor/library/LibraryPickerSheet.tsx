@@ -78,7 +78,7 @@ export function LibraryPickerSheet({ onAddCustomItem, onClose }: LibraryPickerSh
         <>
           <SearchField
             accessibilityLabel="Search the library"
-            placeholder="Search services and packages"
+            placeholder="Service or package"
             onChangeText={setSearchText}
           />
           <LibraryFilterChips filter={filter} onChange={setFilter} />
@@ -94,7 +94,6 @@ export function LibraryPickerSheet({ onAddCustomItem, onClose }: LibraryPickerSh
       <PickerList
         scrollResetKey={JSON.stringify([filter, searchText])}
         read={entries}
-        onEndReached={entries.loadNextPage}
         emptyState={
           <EmptyState icon="layers" {...emptyText}>
             {!price && (

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { AmountText } from '@/components/AmountText';
 import { Button } from '@/components/Button';
+import { ItemList } from '@/components/layout/ItemList';
 import { SelectableRow } from '@/components/SelectableRow';
 import { Separator } from '@/components/Separator';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -41,9 +40,8 @@ export function LineSelectionSheet({ selectedIds, onChange, onClose }: LineSelec
       }
       footer={<Button label={`Done · ${selectedIds.size} selected`} onPress={onClose} />}
     >
-      <FlashList
+      <ItemList
         data={lineItems}
-        keyExtractor={({ id }) => id}
         ItemSeparatorComponent={Separator}
         renderItem={({ item }) => (
           <SelectableRow
