@@ -48,19 +48,46 @@ test('clients: detail', async ({ page }) => {
   await pressButton(page, /^Harbor Studio/);
   await captureScreenAtAllSizes(page, 'clients-detail');
   await page.getByRole('radio', { name: /Declined$/ }).click();
+  await page.getByText('No declined quotes').scrollIntoViewIfNeeded();
   await captureScreen(page, 'clients-detail-no-match');
   await pressButton(page, 'Archive client');
   await captureScreen(page, 'clients-archive-prompt');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit');
-  await captureScreen(page, 'clients-editor');
+  await captureScreenAtAllSizes(page, 'clients-editor');
+  await fillField(page, 'Company', 'Harbor Works');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'clients-discard-prompt');
 });
 
 test('clients: side by side', async ({ page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await openClients(page, { dataset: 'sample' });
-  await pressButton(page, /^Harbor Studio/);
+  await pressButton(page, 'New client');
+  await fillField(page, 'Company', 'Ash Court');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Dismiss message');
+  await pressButton(page, 'Ash Court');
   await captureScreen(page, 'clients-split');
+  await pressButton(page, 'Delete client');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'clients-split-no-selection');
+});
+
+test('clients: filters without matches', async ({ page }) => {
+  await openClients(page, { dataset: 'empty' });
+  await pressButton(page, 'New client');
+  await fillField(page, 'Company', 'Ash Court');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Dismiss message');
+  for (const [name, label] of Object.entries({
+    favorites: 'Favorites',
+    open: 'Has open quotes',
+    archived: 'Archived',
+  })) {
+    await page.getByRole('radio', { name: label }).click();
+    await captureScreen(page, `clients-${name}-empty`);
+  }
 });
 
 test('clients: longest content', async ({ page }) => {

@@ -27,6 +27,11 @@ test('csv: clients', async ({ page }) => {
   await openCsvImport(page, 'clients');
   await chooseCsvFile(page, 'contacts.csv', CLIENT_CSV);
   await captureScreenAtAllSizes(page, 'csv-preview');
+  await pressButton(page, 'Review');
+  await page.getByText('Theo Laurent').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'csv-preview-warnings');
+  await page.getByRole('radio', { name: '1 Already here' }).click();
+  await captureScreen(page, 'csv-preview-present');
   await page.getByRole('radio', { name: '1 Skipped' }).click();
   await captureScreen(page, 'csv-preview-skipped');
   await pressButton(page, /^Columns/);
@@ -44,6 +49,13 @@ test('csv: services', async ({ page }) => {
   await openCsvImport(page, 'services');
   await chooseCsvFile(page, 'prices.csv', 'Name,Unit,Our figure\nDelivery,trip,80');
   await captureScreen(page, 'csv-missing-column');
+  await pressButton(page, /^Columns/);
+  await pressButton(page, /^Price/);
+  await captureScreen(page, 'csv-price-column-choice');
+  await page.getByRole('radio', { name: /^Our figure/ }).click();
+  await pressButton(page, 'Done');
+  await page.getByText('$80.00').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'csv-preview-services');
   await chooseCsvFile(page, 'prices.csv', SERVICE_CSV);
   await captureScreen(page, 'csv-price-question');
   await page.getByRole('radio', { name: /^1250/ }).click();

@@ -1,11 +1,11 @@
 import { type Page, test as baseTest } from '@playwright/test';
 
 import { downloadBackup, openBackupScreen, pickBackupFile } from '../backupActions';
-import { openPreview, openTab, pressButton, test } from '../preview';
+import { FONT_SCALE, openPreview, openTab, pressButton, test } from '../preview';
 import { captureScreen, captureScreenAtAllSizes } from './captureScreen';
 
 async function openRecoveryScreen(page: Page) {
-  await page.goto('/?database=corrupt&now=2027-03-18T09:45:00-07:00');
+  await page.goto(`/?database=corrupt&now=2027-03-18T09:45:00-07:00&fontScale=${FONT_SCALE}`);
   await page.getByRole('heading', { name: 'Your data can’t be opened' }).waitFor();
 }
 

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
+import { Section } from '@/components/Section';
 import { spacing } from '@/theme/tokens';
 
 const FACTS: { icon: IconName; text: string }[] = [
@@ -11,17 +13,23 @@ const FACTS: { icon: IconName; text: string }[] = [
 ];
 
 export function BackupFacts() {
-  return FACTS.map(({ icon, text }) => (
-    <View key={icon} style={styles.row}>
-      <Icon name={icon} size={18} />
-      <AppText variant="small" color="secondaryText" style={styles.text}>
-        {text}
-      </AppText>
-    </View>
-  ));
+  return (
+    <Section title="About backups">
+      <Card isPadded>
+        {FACTS.map(({ icon, text }) => (
+          <View key={icon} style={styles.row}>
+            <Icon name={icon} />
+            <AppText variant="small" color="secondaryText" style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { useProgress } from '@/features/common/restore/useProgress';
 import { useRead } from '@/hooks/useRead';
 import type { StackScreenProps } from '@/navigation/routes';
 
+import { BackupFacts } from './BackupFacts';
 import { BackupStatusCard } from './BackupStatusCard';
 import { RestoreSection } from './RestoreSection';
 import { useBackupExport } from './useBackupExport';
@@ -41,6 +42,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>) {
         {stateRead.data ? (
           <>
             <BackupStatusCard backupState={stateRead.data} />
+            <BackupFacts />
             <RestoreSection
               restoredAt={stateRead.data.restoredAt}
               isDisabled={isRunning}

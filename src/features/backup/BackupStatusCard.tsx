@@ -9,8 +9,6 @@ import { describeLastBackup } from '@/features/common/describeLastBackup';
 import { useFormatters } from '@/hooks/useFormatters';
 import { spacing } from '@/theme/tokens';
 
-import { BackupFacts } from './BackupFacts';
-
 interface BackupStatusCardProps {
   backupState: BackupState;
 }
@@ -32,7 +30,6 @@ export function BackupStatusCard({
       {!hasChangesSinceBackup && lastBackupAt !== null && (
         <Notice tone="success" message="Everything is backed up." />
       )}
-      <BackupFacts />
     </Card>
   );
 }

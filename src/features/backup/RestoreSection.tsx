@@ -40,8 +40,7 @@ export function RestoreSection({ restoredAt, isDisabled, runWithProgress }: Rest
       {restoredAt !== null && (
         <Card isPadded>
           <AppText variant="small" color="secondaryText">
-            Last restore: {formatTimestamp(restoredAt)}. The data that it replaced is kept until your next
-            restore.
+            Last restore: {formatTimestamp(restoredAt)}. Your earlier data is kept until the next restore.
           </AppText>
           <Button
             label="Undo last restore"

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ListRow';
 import type { Client } from '@/domain/client';
 import { showErrorToast } from '@/hooks/toasts';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
+import { useStackNavigation } from '@/navigation/routes';
 
 import { createEmailUrl, createPhoneUrl } from './contactUrls';
 import { DetailRow } from './DetailRow';
@@ -13,8 +14,9 @@ interface ClientContactCardProps {
 }
 
 export function ClientContactCard({
-  client: { phone, email, address, taxId, notes },
+  client: { id: clientId, phone, email, address, taxId, notes },
 }: ClientContactCardProps) {
+  const navigation = useStackNavigation();
   const { links } = useDeviceServices();
   const phoneUrl = createPhoneUrl(phone);
 
@@ -22,11 +24,17 @@ export function ClientContactCard({
     links.openUrl(url).catch(() => showErrorToast(failureMessage));
   }
 
-  if (!(phone || email || address || taxId || notes)) {
-    return null;
-  }
   return (
     <ListGroup>
+      {!phone && !email && (
+        <ListRow
+          title="Add phone or email"
+          titleColor="accent"
+          leading={<Icon name="plus" />}
+          trailing={null}
+          onPress={() => navigation.navigate('ClientEditor', { clientId })}
+        />
+      )}
       {phoneUrl && (
         <ListRow
           title={phone}

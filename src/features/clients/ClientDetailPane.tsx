@@ -31,7 +31,13 @@ export function ClientDetailPane({ clientId, onBack, onDeleted }: ClientDetailPa
           headerAction={
             <>
               {!overview.hasQuotes && (
-                <IconButton icon="trash-2" size={20} label="Delete client" onPress={deleteClient} />
+                <IconButton
+                  icon="trash-2"
+                  size={20}
+                  color="danger"
+                  label="Delete client"
+                  onPress={deleteClient}
+                />
               )}
               {overview.hasQuotes && !overview.client.archived && (
                 <IconButton icon="archive" size={20} label="Archive client" onPress={archiveClient} />

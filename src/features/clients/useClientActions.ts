@@ -23,7 +23,7 @@ export function useClientActions(clientId: string, onDeleted: () => void) {
     const isConfirmed = await askConfirmation({
       title: 'Archive this client?',
       message:
-        'A client with quotes can’t be deleted. Archiving hides them from your lists and keeps their quotes. You can restore them at any time.',
+        'Archiving hides them from your lists and keeps their quotes. You can restore them at any time. A client with quotes can’t be deleted.',
       confirmLabel: 'Archive',
     });
     if (isConfirmed) {

@@ -13,15 +13,21 @@ export function CsvImportScreen({ route, navigation }: StackScreenProps<'CsvImpo
   const kind = recordType === 'clients' ? 'client' : 'service';
   const { file, refusal, chooseFile } = useCsvFile(kind);
   const [summary, setSummary] = useState<ImportSummary>();
-  const frame = { title: `Import ${recordType}`, onBack: navigation.goBack };
+  const screenProps = { title: `Import ${recordType}`, onBack: navigation.goBack };
 
   if (summary) {
-    return <ResultStep {...frame} kind={kind} summary={summary} />;
+    return <ResultStep {...screenProps} kind={kind} summary={summary} />;
   }
   if (file) {
     return (
-      <PreviewStep key={file.id} {...frame} file={file} onChooseFile={chooseFile} onImported={setSummary} />
+      <PreviewStep
+        key={file.id}
+        {...screenProps}
+        file={file}
+        onChooseFile={chooseFile}
+        onImported={setSummary}
+      />
     );
   }
-  return <FileStep {...frame} kind={kind} refusal={refusal} onChooseFile={chooseFile} />;
+  return <FileStep {...screenProps} kind={kind} refusal={refusal} onChooseFile={chooseFile} />;
 }

@@ -23,7 +23,17 @@ interface FileStepProps {
 export function FileStep({ title, onBack, kind, refusal, onChooseFile }: FileStepProps) {
   const { icon, heading, sourceHint, columnHint } = IMPORT_CONTENT[kind];
   return (
-    <Screen title={title} onBack={onBack}>
+    <Screen
+      title={title}
+      onBack={onBack}
+      footer={
+        <Button
+          label={refusal ? 'Choose another file' : 'Choose file'}
+          icon="file-plus"
+          onPress={onChooseFile}
+        />
+      }
+    >
       <ScreenScrollView>
         {refusal ? (
           <>
@@ -35,12 +45,9 @@ export function FileStep({ title, onBack, kind, refusal, onChooseFile }: FileSte
               />
             </ListGroup>
             <Notice tone="danger" message={refusal.message} />
-            <Button label="Choose another file" icon="file-plus" onPress={onChooseFile} />
           </>
         ) : (
-          <EmptyState icon={icon} title={heading} message="You’ll see a preview first.">
-            <Button label="Choose file" icon="file-plus" onPress={onChooseFile} />
-          </EmptyState>
+          <EmptyState icon={icon} title={heading} message="You’ll see a preview before anything is added." />
         )}
         <ListGroup>
           <HintRow icon="file-text" title="Export a CSV file" text={sourceHint} />

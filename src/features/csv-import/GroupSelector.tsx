@@ -54,7 +54,7 @@ export function GroupSelector({ groups, selectedGroup, onSelect }: GroupSelector
       {selectedTileGroup === 'new' && groups.flagged.length > 0 && (
         <Notice
           tone="warning"
-          message={`${formatCount(groups.flagged.length, 'new row is', 'new rows are')} worth a look.`}
+          message={`${formatCount(groups.flagged.length, 'new row has a warning', 'new rows have warnings')}.`}
           action={{
             label: isFlaggedSelected ? 'Show all' : 'Review',
             onPress: () => onSelect(isFlaggedSelected ? 'new' : 'flagged'),

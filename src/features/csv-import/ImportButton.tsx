@@ -10,23 +10,23 @@ interface ImportButtonProps {
   onImport: (preview: ImportPreview) => Promise<void>;
 }
 
-/** Returns why `preview` cannot be imported, or null if it can. */
-function describeBlocker(preview: ImportPreview | undefined): string | null {
+function getButtonLabel(kind: CsvKind, preview: ImportPreview | undefined): string {
   if (!preview) {
     return 'Import';
   }
   if (preview.ambiguousPrice !== null) {
     return 'Choose how to read prices';
   }
-  return preview.groups.new.length === 0 ? 'Nothing new to import' : null;
+  const newCount = preview.groups.new.length;
+  return newCount === 0 ? 'Nothing new to import' : `Import ${formatCount(newCount, kind)}`;
 }
 
 export function ImportButton({ kind, preview, onImport }: ImportButtonProps) {
-  const blocker = describeBlocker(preview);
+  const canImport = preview?.ambiguousPrice === null && preview.groups.new.length > 0;
   return (
     <Button
-      label={blocker ?? `Import ${formatCount(preview?.groups.new.length ?? 0, kind)}`}
-      isDisabled={blocker !== null}
+      label={getButtonLabel(kind, preview)}
+      isDisabled={!canImport}
       onPress={() => preview && onImport(preview)}
     />
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -8,7 +9,7 @@ import { CSV_FIELD_LABELS, CSV_FIELDS, type CsvField } from '@/csv/csvFields';
 import type { CsvTable } from '@/csv/csvTable';
 import { joinNonEmpty } from '@/domain/formatting';
 
-import { assignColumns, listFilledColumns } from './columnChoices';
+import { assignColumns, listNonEmptyColumns } from './columnChoices';
 import { ColumnSheet } from './ColumnSheet';
 
 interface MappingSheetProps {
@@ -18,7 +19,7 @@ interface MappingSheetProps {
   onClose: () => void;
 }
 
-/** Lists each field with the columns that feed it. */
+/** Lists each field with its source columns. */
 export function MappingSheet({ table, mapping, onChange, onClose }: MappingSheetProps) {
   const [editedField, setEditedField] = useState<CsvField>();
 
@@ -33,6 +34,11 @@ export function MappingSheet({ table, mapping, onChange, onClose }: MappingSheet
         title="Match columns"
         layout="rows"
         onClose={onClose}
+        toolbar={
+          <AppText variant="small" color="secondaryText">
+            Choose the column of your file for each detail.
+          </AppText>
+        }
         footer={<Button label="Done" onPress={onClose} />}
       >
         {CSV_FIELDS[table.kind].map((field) => (
@@ -47,7 +53,7 @@ export function MappingSheet({ table, mapping, onChange, onClose }: MappingSheet
       {editedField && (
         <ColumnSheet
           field={editedField}
-          columns={listFilledColumns(table)}
+          columns={listNonEmptyColumns(table)}
           selectedIndexes={mapping[editedField] ?? []}
           onChange={(columnIndexes) => onChange(assignColumns(mapping, editedField, columnIndexes))}
           onClose={() => setEditedField(undefined)}

@@ -7,12 +7,16 @@ import { getClientName } from '@/domain/client';
 import { formatUnitLabel, joinNonEmpty } from '@/domain/formatting';
 import { PriceLabel } from '@/features/common/PriceLabel';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useFontScale } from '@/theme/fontScale';
 
 import type { ImportRecord, PreviewItem } from './importPreview';
 
 interface PreviewRowProps {
   item: PreviewItem;
 }
+
+/** At the default text size. With less room beside the price, it wraps below the text. */
+const MIN_TEXT_WIDTH = 130;
 
 function describeRecord(record: ImportRecord): { name: string; details: string } {
   if ('name' in record) {
@@ -30,12 +34,13 @@ export const PreviewRow = memo(function PreviewRow({
   item: { rowNumber, record, message },
 }: PreviewRowProps) {
   const { formatMoney } = useFormatters();
+  const fontScale = useFontScale();
   const rowLabel = `Row ${rowNumber}`;
   const { name, details } = record ? describeRecord(record) : { name: rowLabel, details: '' };
 
   return (
-    <View accessible style={rowStyles.row}>
-      <View style={styles.column}>
+    <View accessible style={[rowStyles.row, styles.row]}>
+      <View style={[styles.column, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         {record && (
           <AppText variant="caption" color="secondaryText">
             {rowLabel}
@@ -45,7 +50,7 @@ export const PreviewRow = memo(function PreviewRow({
           {name}
         </AppText>
         {details ? (
-          <AppText variant="small" color="secondaryText" numberOfLines={3}>
+          <AppText variant="small" color="secondaryText" numberOfLines={Math.ceil(3 * fontScale)}>
             {details}
           </AppText>
         ) : null}
@@ -66,5 +71,6 @@ export const PreviewRow = memo(function PreviewRow({
 });
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

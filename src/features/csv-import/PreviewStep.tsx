@@ -26,15 +26,17 @@ interface PreviewStepProps {
   onImported: (summary: ImportSummary) => void;
 }
 
-function findFirstFilledGroup(preview: ImportPreview | undefined): PreviewGroup {
-  return (['new', 'skipped', 'present'] as const).find((group) => preview?.groups[group].length) ?? 'new';
+function findFirstNonEmptyGroup(groups: ImportPreview['groups'] | undefined): PreviewGroup {
+  return (['new', 'skipped', 'present'] as const).find((group) => groups?.[group].length) ?? 'new';
 }
 
 export function PreviewStep({ title, onBack, file, onChooseFile, onImported }: PreviewStepProps) {
   const { preview, ambiguousPrice, ...analysis } = useImportPreview(file.table);
   const importWrite = useImportWrite(onImported);
   const [chosenGroup, setChosenGroup] = useState<PreviewGroup>();
-  const group = chosenGroup ?? findFirstFilledGroup(preview);
+  // Rows with an ambiguous price count as skipped until the question is answered, so no rows are listed before.
+  const groups = preview?.ambiguousPrice === null ? preview.groups : undefined;
+  const group = chosenGroup ?? findFirstNonEmptyGroup(groups);
 
   const header = (
     <View style={styles.header}>
@@ -55,7 +57,7 @@ export function PreviewStep({ title, onBack, file, onChooseFile, onImported }: P
       {!preview && !analysis.failureMessage && (
         <ProgressBar label="Checking rows" fraction={analysis.progress} />
       )}
-      {preview && <GroupSelector groups={preview.groups} selectedGroup={group} onSelect={setChosenGroup} />}
+      {groups && <GroupSelector groups={groups} selectedGroup={group} onSelect={setChosenGroup} />}
     </View>
   );
 
@@ -75,7 +77,7 @@ export function PreviewStep({ title, onBack, file, onChooseFile, onImported }: P
     >
       <GroupedList
         header={header}
-        items={preview?.groups[group] ?? []}
+        items={groups?.[group] ?? []}
         renderItem={(item) => <PreviewRow item={item} />}
       />
     </Screen>

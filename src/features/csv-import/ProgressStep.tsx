@@ -14,15 +14,13 @@ interface ProgressStepProps {
 
 export function ProgressStep({ title, kind, progress }: ProgressStepProps) {
   return (
-    <Screen title={title}>
+    <Screen title={title} footer={<ProgressBar label="Importing" fraction={progress} />}>
       <ScreenScrollView>
         <EmptyState
           icon={IMPORT_CONTENT[kind].icon}
           title={`Adding your ${kind}s`}
           message="Keep the app open until this finishes."
-        >
-          <ProgressBar label="Importing" fraction={progress} />
-        </EmptyState>
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -6,7 +6,7 @@ import type { CsvColumn, CsvTable } from '@/csv/csvTable';
 export const MULTI_COLUMN_FIELDS: CsvField[] = ['contactName', 'email', 'phone', 'address', 'notes'];
 
 /** Lists the columns that have a value. Exports contain dozens of empty ones. */
-export function listFilledColumns(table: CsvTable): CsvColumn[] {
+export function listNonEmptyColumns(table: CsvTable): CsvColumn[] {
   return table.columns.filter(({ sampleValue }) => sampleValue !== '');
 }
 
@@ -23,10 +23,10 @@ export function assignColumns(
   return { ...Object.fromEntries(remainingEntries), [field]: columnIndexes };
 }
 
-/** Names the filled columns that the import leaves out, so that no data is dropped unnoticed. */
+/** Names the non-empty columns that the import leaves out, so that no data is dropped unnoticed. */
 export function describeColumnUse(table: CsvTable, mapping: ColumnMapping): string {
   const mappedIndexes = Object.values(mapping).flat();
-  const unusedColumns = listFilledColumns(table).filter(({ index }) => !mappedIndexes.includes(index));
+  const unusedColumns = listNonEmptyColumns(table).filter(({ index }) => !mappedIndexes.includes(index));
   return unusedColumns.length === 0
     ? 'All columns are matched'
     : `Not used: ${unusedColumns.map(({ header }) => header).join(', ')}`;

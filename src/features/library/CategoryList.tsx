@@ -3,12 +3,14 @@ import { useState } from 'react';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import type { CategoryWithCount } from '@/database/library/categoryRepository';
+import type { Repositories } from '@/database/openRepositories';
 import { formatCount } from '@/domain/formatting';
 import { ReadList } from '@/features/common/ReadList';
 import { useRead } from '@/hooks/useRead';
 
 import { CategorySheet } from './CategorySheet';
-import { readCategories } from './libraryReads';
+
+const readCategories = ({ categories }: Repositories) => categories.listCategories();
 
 export function CategoryList() {
   const categoriesRead = useRead(readCategories);

@@ -2,13 +2,13 @@ import { z } from 'zod/v3';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/sheets/Sheet';
 import type { CategoryWithCount } from '@/database/library/categoryRepository';
 import { nameSchema } from '@/domain/valueSchemas';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWrite } from '@/hooks/useWrite';
 
+import { DeleteButton } from './DeleteButton';
 import { createDuplicateNameHandler } from './duplicateName';
 import { useLibraryDeletion } from './useLibraryDeletion';
 
@@ -49,15 +49,7 @@ export function CategorySheet({ category, onCreated, onClose }: CategorySheetPro
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
       headerAction={
-        category && (
-          <IconButton
-            icon="trash-2"
-            size={20}
-            color="danger"
-            label="Delete category"
-            onPress={() => deleteCategory(category, onClose)}
-          />
-        )
+        category && <DeleteButton label="Delete category" onPress={() => deleteCategory(category, onClose)} />
       }
       footer={<Button label="Save category" onPress={() => form.handleSubmit(saveCategory)()} />}
     >

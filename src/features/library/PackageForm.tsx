@@ -1,11 +1,11 @@
 import { FormTextField } from '@/components/forms/FormTextField';
-import { IconButton } from '@/components/IconButton';
 import type { PackageInput, PackageWithServices } from '@/domain/library';
 import { FormScreen } from '@/features/common/FormScreen';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWrite } from '@/hooks/useWrite';
 
+import { DeleteButton } from './DeleteButton';
 import { createPackageFormSchema, createPackageFormValues } from './packageFormSchema';
 import { PackageItemsField } from './PackageItemsField';
 import { useLibraryDeletion } from './useLibraryDeletion';
@@ -38,17 +38,14 @@ export function PackageForm({ title, servicePackage }: PackageFormProps) {
       onSave={savePackage}
       renderHeaderAction={(closeScreen) =>
         servicePackage && (
-          <IconButton
-            icon="trash-2"
-            size={20}
-            color="danger"
+          <DeleteButton
             label="Delete package"
             onPress={() => deletePackage(servicePackage.id, closeScreen)}
           />
         )
       }
     >
-      <FormTextField control={form.control} name="name" label="Name" />
+      <FormTextField control={form.control} name="name" label="Name" autoFocus={!servicePackage} />
       <FormTextField control={form.control} name="description" label="Description" kind="multiline" />
       <PackageItemsField control={form.control} />
     </FormScreen>

@@ -7,7 +7,8 @@ import { RowText } from '@/components/RowText';
 import { formatUnitLabel, joinNonEmpty } from '@/domain/formatting';
 import type { PackageInput, Service } from '@/domain/library';
 import { useFormatters } from '@/hooks/useFormatters';
-import { spacing } from '@/theme/tokens';
+import { useFontScale } from '@/theme/fontScale';
+import { spacing, textVariants } from '@/theme/tokens';
 
 import type { PackageFormValues } from './packageFormSchema';
 
@@ -18,36 +19,56 @@ interface PackageItemRowProps {
   onRemove: () => void;
 }
 
+/** At the default text size. With less room beside the quantity, it wraps below the text. */
+const MIN_TEXT_WIDTH = 110;
+const QUANTITY_WIDTH = 96;
+
 export function PackageItemRow({ control, index, service, onRemove }: PackageItemRowProps) {
   const { formatMoney } = useFormatters();
+  const fontScale = useFontScale();
   const price = formatMoney(service.defaultPriceMinor, service.currency);
+  // Skips the field's label, which aligns the button with the input.
+  const removeButtonOffset = (textVariants.small.lineHeight + spacing.sm) * fontScale;
+
   return (
     <View style={styles.row}>
-      <RowText title={service.name} subtitle={joinNonEmpty([price, formatUnitLabel(service.unit)], ' ')} />
-      <FormTextField
-        control={control}
-        name={`items.${index}.quantity`}
-        label="Quantity"
-        accessibilityLabel={`Quantity of ${service.name}`}
-        kind="decimal"
-        style={styles.quantity}
+      <RowText
+        title={service.name}
+        subtitle={joinNonEmpty([price, formatUnitLabel(service.unit)], ' ')}
+        style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
       />
-      <View style={styles.removal}>
-        <IconButton
-          icon="x"
-          size={18}
-          color="secondaryText"
-          label={`Remove ${service.name}`}
-          onPress={onRemove}
+      <View style={styles.controls}>
+        <FormTextField
+          control={control}
+          name={`items.${index}.quantity`}
+          label="Quantity"
+          accessibilityLabel={`Quantity of ${service.name}`}
+          kind="decimal"
+          style={{ width: QUANTITY_WIDTH * fontScale }}
         />
+        <View style={{ marginTop: removeButtonOffset }}>
+          <IconButton
+            icon="x"
+            size={18}
+            color="secondaryText"
+            label={`Remove ${service.name}`}
+            onPress={onRemove}
+          />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingVertical: spacing.md },
-  quantity: { width: '30%', maxWidth: 160, marginLeft: spacing.sm },
-  // The margin skips the field's label, which aligns the button with the input.
-  removal: { alignSelf: 'flex-start', marginTop: spacing.xxl + 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.sm },
+  controls: { flexDirection: 'row' },
 });

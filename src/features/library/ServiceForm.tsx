@@ -1,5 +1,4 @@
 import { FormTextField } from '@/components/forms/FormTextField';
-import { IconButton } from '@/components/IconButton';
 import type { CurrencyCode } from '@/domain/currency';
 import type { Category, Service, ServiceInput } from '@/domain/library';
 import { FormScreen } from '@/features/common/FormScreen';
@@ -9,6 +8,7 @@ import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useWrite } from '@/hooks/useWrite';
 
 import { CategoryField } from './CategoryField';
+import { DeleteButton } from './DeleteButton';
 import { createDuplicateNameHandler } from './duplicateName';
 import { PriceFields } from './PriceFields';
 import { createServiceFormSchema, createServiceFormValues } from './serviceFormSchema';
@@ -50,17 +50,11 @@ export function ServiceForm({ title, service, categories, defaultCurrency }: Ser
       onSave={saveService}
       renderHeaderAction={(closeScreen) =>
         service && (
-          <IconButton
-            icon="trash-2"
-            size={20}
-            color="danger"
-            label="Delete service"
-            onPress={() => deleteService(service.id, closeScreen)}
-          />
+          <DeleteButton label="Delete service" onPress={() => deleteService(service.id, closeScreen)} />
         )
       }
     >
-      <FormTextField control={form.control} name="name" label="Name" />
+      <FormTextField control={form.control} name="name" label="Name" autoFocus={!service} />
       <FormTextField control={form.control} name="description" label="Description" kind="multiline" />
       <PriceFields form={form} />
       <CategoryField control={form.control} categories={categories} />

@@ -11,7 +11,7 @@ import { ReadList } from '@/features/common/ReadList';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/navigation/routes';
 
-import { useServiceSearch } from './libraryReads';
+import { useServiceSearch } from './useServiceSearch';
 
 export function ServiceList() {
   const navigation = useStackNavigation();

@@ -14,13 +14,24 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 
-import { useServiceSearch } from './libraryReads';
+import { useServiceSearch } from './useServiceSearch';
 
 interface ServicePickerSheetProps {
   selectedIds: string[];
   onToggle: (service: Service) => void;
   onClose: () => void;
 }
+
+const EMPTY_LIBRARY_STATE = {
+  icon: 'layers',
+  title: 'No services yet',
+  message: 'A package is made of services from your library.',
+} as const;
+const NO_MATCH_STATE = {
+  icon: 'search',
+  title: 'No matching services',
+  message: 'Try another word, or add a new service.',
+} as const;
 
 export function ServicePickerSheet({ selectedIds, onToggle, onClose }: ServicePickerSheetProps) {
   const navigation = useStackNavigation();
@@ -71,11 +82,7 @@ export function ServicePickerSheet({ selectedIds, onToggle, onClose }: ServicePi
           getSectionTitle={(service) => service.categoryName}
           renderItem={renderService}
           emptyState={
-            <EmptyState
-              icon="layers"
-              title={searchText.trim() ? 'No matching services' : 'No services yet'}
-              message="A package is made of services from your library."
-            >
+            <EmptyState {...(searchText.trim() ? NO_MATCH_STATE : EMPTY_LIBRARY_STATE)}>
               <Button label="New service" icon="plus" variant="tinted" onPress={openServiceEditor} />
             </EmptyState>
           }

@@ -19,11 +19,11 @@ function describeServiceDeletion(packageNames: string[]): string {
   return `It will also be removed from the ${noun} ${nameList}. ${quoteNote}`;
 }
 
-function describeCategoryDeletion(serviceCount: number): string {
+function describeCategoryDeletion({ name, serviceCount }: CategoryWithCount): string {
   if (serviceCount === 0) {
     return 'It has no services.';
   }
-  return `Its ${formatCount(serviceCount, 'service')} will move to ${UNCATEGORIZED_NAME}. If a name is already used there, this category’s name is added to it.`;
+  return `Its ${formatCount(serviceCount, 'service')} will move to ${UNCATEGORIZED_NAME}. If one’s name is taken there, “(${name})” is added to it.`;
 }
 
 /** Each function asks first, says what else the deletion affects, and calls `onDeleted` on success. */
@@ -76,7 +76,7 @@ export function useLibraryDeletion() {
   function deleteCategory(category: CategoryWithCount, onDeleted: () => void) {
     return confirmAndDelete(
       'Category',
-      describeCategoryDeletion(category.serviceCount),
+      describeCategoryDeletion(category),
       ({ categories }) => categories.deleteCategory(category.id),
       onDeleted,
     );

@@ -17,7 +17,7 @@ interface RecoveryScreenProps {
 /** Shown in place of the app when its database cannot be opened. It has no navigator and no data store. */
 export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
   const recovery = useRecovery(onRetry);
-  const { progress, refusalMessage, reviewedBackup, unrestoredBackup } = recovery;
+  const { progress, refusalMessage, reviewedBackup, unrestoredBackup, hasRetryFailed } = recovery;
 
   const actions = unrestoredBackup ? (
     <>
@@ -36,11 +36,21 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
     </>
   );
 
+  const footer = progress ? (
+    <ProgressBar {...progress} />
+  ) : (
+    <>
+      {refusalMessage !== null && !unrestoredBackup && !hasRetryFailed && (
+        <Notice tone="danger" message={refusalMessage} />
+      )}
+      {hasRetryFailed && <Notice tone="warning" message="Your data still can’t be opened." />}
+      {actions}
+    </>
+  );
+
   return (
-    <Screen footer={progress ? <ProgressBar {...progress} /> : actions}>
+    <Screen footer={footer}>
       <ScreenScrollView>
-        {refusalMessage !== null && !unrestoredBackup && <Notice tone="danger" message={refusalMessage} />}
-        {recovery.hasRetryFailed && <Notice tone="warning" message="Your data still can’t be opened." />}
         {unrestoredBackup ? (
           <EmptyState
             icon="alert-triangle"

@@ -19,7 +19,7 @@ export function useRecovery(reopenDatabase: () => Promise<void>) {
   const { progress, runWithProgress } = useProgress();
   const { pickBackup, refusalMessage } = useBackupPicker(runWithProgress);
   const [reviewedBackup, setReviewedBackup] = useState<Backup | null>(null);
-  /** Set when a restore fails after the unusable file was set aside, so that a new database is in its place. */
+  /** Set when a restore fails after the unusable file was renamed and a new database was created. */
   const [unrestoredBackup, setUnrestoredBackup] = useState<Backup | null>(null);
   const [hasRetryFailed, setHasRetryFailed] = useState(false);
 
@@ -48,18 +48,18 @@ export function useRecovery(reopenDatabase: () => Promise<void>) {
 
   function replaceDatabase(backup: Backup) {
     return runWithProgress('Restoring', async (onProgress) => {
-      let isFileSetAside = unrestoredBackup !== null;
+      let isFileRenamed = unrestoredBackup !== null;
       try {
-        if (!isFileSetAside) {
+        if (!isFileRenamed) {
           await services.databaseFile.replace();
-          isFileSetAside = true;
+          isFileRenamed = true;
         }
         await restoreIntoNewDatabase(services, backup, onProgress);
         showSuccessToast('Backup restored');
         await reopenDatabase();
         setUnrestoredBackup(null);
       } catch {
-        setUnrestoredBackup(isFileSetAside ? backup : null);
+        setUnrestoredBackup(isFileRenamed ? backup : null);
         setHasRetryFailed(false);
         showErrorToast('Couldn’t restore the backup. Check your free storage and try again.');
       }

@@ -1,14 +1,14 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { useDeviceServices } from '@/hooks/useDeviceServices';
 import type { StackScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
   const { appVersion } = useDeviceServices();
@@ -16,7 +16,11 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
     <Screen title="About" onBack={navigation.goBack}>
       <ScreenScrollView>
         <View style={styles.identity}>
-          <IconTile icon="file" isSolid />
+          <Image
+            accessibilityLabel=""
+            source={require('../../../assets/images/icon.png')}
+            style={styles.appIcon}
+          />
           <AppText variant="metric" style={styles.name}>
             Quotefold
           </AppText>
@@ -51,5 +55,6 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingVertical: spacing.lg },
+  appIcon: { width: 72, height: 72, borderRadius: radii.card },
   name: { marginTop: spacing.md },
 });

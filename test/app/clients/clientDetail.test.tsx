@@ -58,6 +58,14 @@ describe('details', () => {
     expect(links.openedUrls).toEqual([expectedUrl]);
   });
 
+  it('offers the editor to a client without phone or email', async () => {
+    await openClient(({ clients }) => clients.createClient(buildClientInput()));
+
+    await pressButton('Add phone or email');
+
+    expect(await findField('Company')).toHaveDisplayValue('Harbor Studio');
+  });
+
   it('says when no app can make a call', async () => {
     const { links } = await openClient();
     links.failsOnOpenUrl = true;

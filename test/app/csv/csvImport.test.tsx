@@ -258,6 +258,12 @@ describe('a price such as 1,250', () => {
     expect(screen.getByRole('button', { name: 'Choose how to read prices' })).toBeDisabled();
   });
 
+  it('counts no rows until the question is answered', async () => {
+    await openPreview('services', AMBIGUOUS_CSV);
+
+    expect(screen.queryByRole('radio', { name: /Skipped$/ })).toBeNull();
+  });
+
   it.each([
     [/separates thousands/, 'Staircase, $1,250.00'],
     [/marks decimals/, 'Staircase, $1.25'],

@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
+import { useFontScale } from '@/theme/fontScale';
 import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -17,8 +18,12 @@ interface LogoCardProps {
   hasLogo: boolean;
 }
 
+/** At the default text size. With less room beside the logo, the text wraps below it. */
+const MIN_TEXT_WIDTH = 120;
+
 export function LogoCard({ hasLogo }: LogoCardProps) {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const { data: logoBase64, hasFailed } = useLogoRead();
   const { isAccessDenied, chooseLogo, removeLogo, openSystemSettings } = useLogoActions();
   // Paper white in both modes, so that a dark logo with a transparent background stays visible.
@@ -44,7 +49,7 @@ export function LogoCard({ hasLogo }: LogoCardProps) {
             <Icon name="image" size={28} color="secondaryText" />
           )}
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText weight="semibold">Logo</AppText>
           <AppText variant="small" color="secondaryText">
             {hasLogo ? 'Shown at the top of every quote.' : 'Without one, quotes show your company name.'}
@@ -67,7 +72,7 @@ export function LogoCard({ hasLogo }: LogoCardProps) {
         <>
           <Notice
             tone="warning"
-            message="Quotefold can’t see your photos. Open Settings, choose Photos and allow access, then add your logo."
+            message="Quotefold can’t see your photos. In your device’s Settings, choose Photos and allow access, then add your logo."
           />
           <Button label="Open Settings" icon="settings" isCompact onPress={openSystemSettings} />
         </>
@@ -77,7 +82,7 @@ export function LogoCard({ hasLogo }: LogoCardProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
   frame: {
     width: 104,
     height: 72,
@@ -88,5 +93,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   image: { width: '100%', height: '100%' },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

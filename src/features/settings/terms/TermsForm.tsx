@@ -21,7 +21,7 @@ export function TermsForm({ title, company }: SettingsFormProps) {
         kind="multiline"
         lineCount={9}
         placeholder="When payment is due, what is not included, your warranty…"
-        hint="New quotes start with these terms, and you can change them on each quote. Existing quotes keep theirs."
+        hint="New quotes start with these. You can change them on each quote."
       />
     </FormScreen>
   );

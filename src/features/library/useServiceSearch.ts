@@ -4,8 +4,6 @@ import type { Repositories } from '@/database/openRepositories';
 import type { PageRequest } from '@/database/paging';
 import { usePagedRead } from '@/hooks/usePagedRead';
 
-export const readCategories = ({ categories }: Repositories) => categories.listCategories();
-
 export function useServiceSearch(searchText: string) {
   return usePagedRead(
     useCallback(
