@@ -12,7 +12,7 @@ test('quote list', async ({ page }) => {
   await captureScreen(page, 'quotes-menu');
   await pressButton(page, 'Close');
   await page.getByRole('searchbox', { name: 'Search quotes' }).fill('greenhouse');
-  await captureScreen(page, 'quotes-no-match');
+  await captureScreenAtAllSizes(page, 'quotes-no-match');
 });
 
 test('quote list under a Dashboard filter', async ({ page }) => {
@@ -86,7 +86,7 @@ test('signed quote', async ({ page }) => {
   await openQuote(page, /Counter and bench/);
   await captureScreen(page, 'quote-detail-signed');
   await pressButton(page, 'Revert');
-  await captureScreen(page, 'quote-detail-revert');
+  await captureScreenAtAllSizes(page, 'quote-detail-revert');
 });
 
 test('declined quote whose PDF fails', async ({ page }) => {
@@ -97,7 +97,11 @@ test('declined quote whose PDF fails', async ({ page }) => {
 });
 
 test('expired quote', async ({ page }) => {
-  await openQuote(page, /Storage wall/);
+  await openPreview(page, { dataset: 'sample' });
+  await openTab(page, 'Quotes');
+  await page.getByRole('radio', { name: 'Expired' }).click();
+  await captureScreen(page, 'quotes-status-filter');
+  await pressButton(page, /Storage wall/);
   await captureScreen(page, 'quote-detail-expired');
   await pressButton(page, 'Mark accepted');
   await captureScreen(page, 'quote-detail-lapsed');

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/theme/fontScale';
 import { radii, shadows, sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -47,6 +48,7 @@ export function SegmentedControl<Value extends string>({
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {option.label}
               </AppText>

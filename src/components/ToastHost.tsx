@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 import { ToastCard, type ToastCardProps } from './ToastCard';
@@ -14,5 +15,9 @@ const toastConfig: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return (
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />
+    </MaxFontScaleContext>
+  );
 }

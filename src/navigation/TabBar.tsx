@@ -24,8 +24,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isBlurred = Platform.OS === 'ios';
   const padding = {
     paddingBottom: Math.max(insets.bottom, spacing.sm),
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingLeft: insets.left + spacing.xs,
+    paddingRight: insets.right + spacing.xs,
   };
 
   return (

@@ -57,6 +57,8 @@ export function FieldScrollView({
   return (
     <ScrollView
       ref={scrollViewRef}
+      // A hardware keyboard can then scroll content that has no controls.
+      tabIndex={0}
       onLayout={handleLayout}
       onScroll={(event) => (viewportRef.current.offset = event.nativeEvent.contentOffset.y)}
       scrollEventThrottle={32}

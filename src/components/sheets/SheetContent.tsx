@@ -48,7 +48,7 @@ export function SheetContent({
     <View style={{ maxHeight, height: layout === 'list' ? maxHeight : undefined, paddingBottom }}>
       <MaxFontScaleContext value={MAX_TITLE_FONT_SCALE}>
         <View style={styles.header}>
-          <AppText role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+          <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
           {headerAction}
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.gutter,
     paddingRight: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   bar: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
   formContent: { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   rowsContent: { gap: 0 },

@@ -33,6 +33,7 @@ export const QuoteRow = memo(function QuoteRow({
   const fontScale = useFontScale();
   const lineCount = Math.round(Math.max(1, fontScale));
   const lineStartStyle = [styles.lineStart, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
+  const wordGap = { columnGap: spacing.xs * fontScale };
   const heading = hidesClient ? quote.title || 'Untitled' : quote.clientName || 'No client';
   const subheading = hidesClient ? '' : quote.title;
   const total = formatMoney(quote.totalMinor, quote.currency);
@@ -52,7 +53,7 @@ export const QuoteRow = memo(function QuoteRow({
         <AppText weight="semibold" numberOfLines={lineCount} style={lineStartStyle}>
           {heading}
         </AppText>
-        <View style={styles.total}>
+        <View style={[styles.total, wordGap]}>
           <AmountText weight="semibold">{total}</AmountText>
           <AppText variant="caption" color="secondaryText">
             {quote.currency}
@@ -65,7 +66,7 @@ export const QuoteRow = memo(function QuoteRow({
         </AppText>
       ) : null}
       <View style={styles.line}>
-        <View style={[lineStartStyle, styles.details]}>
+        <View style={[lineStartStyle, styles.details, wordGap]}>
           <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.number}>
             {quote.number} ·
           </AppText>
@@ -88,8 +89,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     maxWidth: '100%',
     alignItems: 'baseline',
-    columnGap: spacing.xs,
   },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
   number: { maxWidth: '100%' },
 });

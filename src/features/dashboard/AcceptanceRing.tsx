@@ -3,6 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { ScalePressable } from '@/components/ScalePressable';
+import { useHasRoomForDecoration } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -24,13 +25,14 @@ const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
 
 export function AcceptanceRing({ acceptanceRate, onPress }: AcceptanceRingProps) {
   const { colors } = useTheme();
+  const hasOwnRow = !useHasRoomForDecoration();
   const percentText = acceptanceRate === null ? null : `${Math.round(acceptanceRate * 100)}%`;
 
   return (
     <ScalePressable
       aria-label={`Acceptance rate, ${percentText ?? 'none yet'}`}
       onPress={onPress}
-      style={styles.container}
+      style={[styles.container, hasOwnRow && styles.ownRow]}
     >
       <View style={styles.ring}>
         <View style={styles.drawing}>
@@ -43,7 +45,7 @@ export function AcceptanceRing({ acceptanceRate, onPress }: AcceptanceRingProps)
             />
           </Svg>
         </View>
-        <AppText weight="bold" color="onPrimary" maxFontSizeMultiplier={1.2}>
+        <AppText weight="bold" color="onPrimary" maxFontSizeMultiplier={1.1}>
           {percentText ?? '—'}
         </AppText>
       </View>
@@ -56,6 +58,7 @@ export function AcceptanceRing({ acceptanceRate, onPress }: AcceptanceRingProps)
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.xs },
+  ownRow: { width: '100%', flexDirection: 'row', gap: spacing.md, marginTop: spacing.sm },
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   // An SVG circle starts at its right; the rotation moves the start to the top.
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },

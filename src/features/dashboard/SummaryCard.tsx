@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
     marginBottom: -spacing.lg,
   },
   noteText: { flexShrink: 1 },

@@ -24,15 +24,15 @@ export function QuoteHeadline({ quoteDocument: { quote, client } }: QuoteHeadlin
         {joinNonEmpty([client ? getClientName(client) : 'No client', quote.title])}
       </AppText>
       <View style={styles.row}>
-        <View style={styles.total}>
-          <AmountText variant="amount">
-            {formatMoney(calculateTotals(quote).totalMinor, quote.currency)}
-          </AmountText>
+        <AmountText variant="amount">
+          {formatMoney(calculateTotals(quote).totalMinor, quote.currency)}
+        </AmountText>
+        <View style={styles.labels}>
           <AppText variant="small" color="secondaryText">
             {quote.currency}
           </AppText>
+          <StatusPill status={quote.status} />
         </View>
-        <StatusPill status={quote.status} />
       </View>
       <AppText variant="small" color="secondaryText" numberOfLines={2}>
         {describeStatus(quote, getToday())}
@@ -42,12 +42,12 @@ export function QuoteHeadline({ quoteDocument: { quote, client } }: QuoteHeadlin
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  labels: {
+    flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
-  total: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

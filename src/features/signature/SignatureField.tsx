@@ -71,8 +71,8 @@ const styles = StyleSheet.create({
   footer: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    alignItems: 'center',
     marginRight: -spacing.sm,
   },
-  message: { flex: 1, paddingTop: spacing.md },
+  message: { flex: 1 },
 });

@@ -81,7 +81,7 @@ export const LineItemRow = memo(function LineItemRow({
             <AppText weight="semibold" numberOfLines={2}>
               {name}
             </AppText>
-            <View style={styles.details}>
+            <View style={[styles.details, { columnGap: spacing.xs * fontScale }]}>
               <AppText variant="small" color="secondaryText" numberOfLines={1} style={styles.quantity}>
                 {quantity}
               </AppText>
@@ -113,7 +113,7 @@ export const LineItemRow = memo(function LineItemRow({
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingLeft: sizes.touchTarget },
   description: { flexGrow: 1, flexShrink: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, rowGap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 2 },
   quantity: { maxWidth: '100%' },
   handle: {
     position: 'absolute',

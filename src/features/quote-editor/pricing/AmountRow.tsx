@@ -23,6 +23,6 @@ export function AmountRow({ label, amount }: AmountRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -71,7 +71,7 @@ export function TotalsPanel() {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.md },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
   breakdown: { flexGrow: 1, flexShrink: 1, minWidth: 140, maxWidth: '100%' },
   total: { flexGrow: 2, maxWidth: '100%', alignItems: 'flex-end' },
 });
