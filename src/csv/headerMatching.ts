@@ -3,6 +3,7 @@ import { createSearchKey } from '@/domain/textKeys';
 
 import { type ColumnRole, type CsvKind, FIELD_BY_ROLE } from './csvFields';
 import { ADDRESS_PREFIXES, HEADER_SYNONYMS } from './headerSynonyms';
+import { splitPriceText } from './priceText';
 
 export interface HeaderMatch {
   role: ColumnRole;
@@ -17,6 +18,8 @@ const UNPREFIXED_ADDRESS_INDEX = ADDRESS_PREFIXES.findIndex((prefixes) => prefix
 const PARENTHESIZED_TEXT = /[([].*[)\]]/;
 /** A qualifier that makes "Phone (fax)" or "Price (cents)" another kind of column. */
 const EXCLUDING_QUALIFIER = /fax|cent|pence|minor|purchase|cost/i;
+const PRICE_WORD = /price|prix|preis|precio/i;
+const OTHER_PRICE_WORD = /buy|supplier|trade|wholesale|achat|einkauf|compra|total|gesamt|level|\bid\b/i;
 const ENTITY_PREFIX = /^(client|customer|contact|product|item|service)/;
 const CURRENCY_SUFFIX = new RegExp(`(in|en)?(euros?|${CURRENCY_CODES.join('|')})$`, 'i');
 
@@ -67,9 +70,22 @@ export function matchHeader(header: string, kind: CsvKind): HeaderMatch | null {
   return matchByKey.get(baseKey) ?? matchByKey.get(baseKey.replace(ENTITY_PREFIX, '')) ?? null;
 }
 
+/** Recognizes the many variations, such as "Our price" and "Price per hour", that no table can list. */
+function isSellingPriceColumn(header: string, sampleValue: string): boolean {
+  return (
+    PRICE_WORD.test(header) &&
+    !EXCLUDING_QUALIFIER.test(header) &&
+    !OTHER_PRICE_WORD.test(header) &&
+    splitPriceText(sampleValue) !== null
+  );
+}
+
 /** In typed sheets, "Contact" often holds a phone number or an email, and "Item" a line number. */
 function matchColumn(header: string, sampleValue: string, kind: CsvKind): HeaderMatch | null {
   const match = matchHeader(header, kind);
+  if (!match && kind === 'service' && isSellingPriceColumn(header, sampleValue)) {
+    return { role: 'price', rank: Number.MAX_SAFE_INTEGER, addressIndex: 0 };
+  }
   if (match?.role === 'contactName' && /^(contact|kontakt|contacto)$/.test(createHeaderKey(header))) {
     const role = /^\S+@/.test(sampleValue) ? 'email' : /^[\d+(]/.test(sampleValue) ? 'phone' : match.role;
     return { ...match, role, rank: role === match.role ? match.rank : Number.MAX_SAFE_INTEGER };

@@ -72,12 +72,13 @@ export const HEADER_SYNONYMS = {
     price: `sales price | sales price/rate | sales unit price | selling price | sale price | sell price
       | unit price | default price | price | rate | price/rate | price per unit | price each | net price
       | price excl. vat | price ex vat | price excl. tax | list price | retail price | hourly rate | fee | charge
+      | retail | sell | rrp | msrp | charge out
       | prix de vente | prix de vente ht | prix unitaire ht | prix unitaire | prix ht | pu ht | prix | tarif
       | verkaufspreis | vk-preis | vk | einzelpreis | nettopreis | preis netto | preis | stundensatz
-      | precio de venta | precio unitario | precio | pvp | tarifa | amount | montant | betrag | importe`,
-    // Used as the price only in a file that has no selling price.
-    cost: `cost | unit cost | coût | kosten | coste | costo | cost price | purchase cost | purchase price
-      | purchase rate | purchases unit price | prix d'achat | einkaufspreis | precio de compra`,
+      | precio de venta | precio unitario | precio | pvp | tarifa`,
+    // Used as the price only in a file that has no selling price. An amount can also be a quantity or a line total.
+    cost: `cost | unit cost | coût | kosten | coste | costo | amount | montant | betrag | importe
+      | cost price | purchase cost | purchase price | purchase rate | purchases unit price | prix d'achat | einkaufspreis | precio de compra`,
     currency: 'currency | currency code | devise | währung | moneda | divisa',
   },
 };

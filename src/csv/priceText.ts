@@ -7,14 +7,16 @@ export interface PriceText {
   numberText: string;
   isNegative: boolean;
   currencyMarks: string[];
-  /** The unit in "85/hour" or "85 per hour"; empty if there is none. */
+  /** The unit in "85/hour", "85 per hour" or "45 each"; empty if there is none. */
   unit: string;
 }
 
 const MAX_PRICE_TEXT_LENGTH = 80;
-const UNIT_SUFFIX = /(?:\/| per | pro | par | por ) ?(\p{L}[\p{L}\d². ³]*)$/iu;
+const UNIT_SUFFIX = /(?:\/| per | pro | par | por | (?=(?:each|ea)$)) ?(\p{L}[\p{L}\d². ³]*)$/iu;
 /** "85,-" and "85.–" mean 85.00. */
 const DASH_FOR_CENTS = /(\d)[.,][-–—]{1,2}/;
+/** A spreadsheet's accounting format writes zero as "$ -". */
+const DASH_FOR_ZERO = /^(\p{Sc})\s*-$/u;
 const FULL_WIDTH_FORM = /[\uff01-\uff5e]/g;
 const NEGATIVE_SIGN = /^\(.*\)$|^\D*[-−–]|[-−–]$/;
 /** A dot directly after a letter ends the mark ("Rs.500"); elsewhere it starts the number (".50"). */
@@ -31,6 +33,7 @@ export function splitPriceText(text: string): PriceText | null {
     .slice(0, text.length - unitSuffix.length)
     .replace(FULL_WIDTH_FORM, (character) => character.normalize('NFKC'))
     .replace(DASH_FOR_CENTS, '$1')
+    .replace(DASH_FOR_ZERO, '$1 0')
     .trim();
   const [, prefix, numberText, suffix] = PRICE_PARTS.exec(amountText) ?? [];
   const currencyMarks = `${prefix} ${suffix}`.split(/[\s()+\-−–\u200e\u200f]+/).filter(Boolean);

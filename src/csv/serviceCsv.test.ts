@@ -57,6 +57,23 @@ describe('layouts', () => {
     expect(warnings).toEqual([{ rowNumber: 2, reason: 'There is no price, so it is set to 0.' }]);
   });
 
+  it.each([
+    'Retail',
+    'RRP',
+    'Our price',
+    'Price 2027',
+    'Price incl. VAT',
+    'Price/hr',
+    'Prix TTC',
+    'Bruttopreis',
+  ])('prefers a column headed %s to the cost', (header) => {
+    expect(parseLines(`Item,Cost,${header}`, 'Tile,10,25').services[0].defaultPriceMinor).toBe(2500);
+  });
+
+  it.each(['Amount', 'Supplier price', 'Total price'])('prefers the cost to a column headed %s', (header) => {
+    expect(parseLines(`Item,${header},Cost`, 'Paint,3,12').services[0].defaultPriceMinor).toBe(1200);
+  });
+
   it('skips a heading, a row without a name, and a total', () => {
     const { services, skippedRows } = parseLines(
       'Name,Price',
@@ -90,6 +107,8 @@ describe('prices', () => {
     ['85,-', 8500],
     ['.5', 50],
     ['0', 0],
+    ['€ -', 0],
+    ['45 each', 4500],
     ['９.５０', 950],
     ['1.25E+03', 125000],
     ['9.779999999999999', 978],
