@@ -13,15 +13,13 @@ export const DRAFT_FIELDS = {
   respondedAt: null,
 } as const satisfies Partial<Quote>;
 
-/** Returns `content` without a client's selection, and with a fixed discount and deposit capped. */
+/** Returns `content` without a client's selection, and with a fixed discount capped. */
 export function normalizeDraftContent(content: QuoteContent): QuoteContent {
   const unselected = { ...content, lineItems: applyClientSelection(content.lineItems, []) };
-  const { discountMinor, totalMinor } = calculateTotals(unselected);
+  const { discountMinor } = calculateTotals(unselected);
   return {
     ...unselected,
     discountValue: content.discountType === 'fixed' ? discountMinor : content.discountValue,
-    depositValue:
-      content.depositType === 'fixed' ? Math.min(content.depositValue, totalMinor) : content.depositValue,
   };
 }
 
