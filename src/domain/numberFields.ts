@@ -39,7 +39,7 @@ function createNumberField(
     if (analysis.kind === 'ambiguous') {
       const { integerDigits, trailingDigits } = analysis;
       return reject(
-        `Write ${integerDigits}${trailingDigits} or ${integerDigits}${decimalSeparator}${trailingDigits}.`,
+        `Write ${integerDigits}${trailingDigits} for thousands, or ${integerDigits}${decimalSeparator}${trailingDigits} for decimals.`,
       );
     }
     if (analysis.decimalPlaceCount > maxDecimalPlaces) {
