@@ -32,6 +32,15 @@ test('new quote', async ({ page }) => {
   await captureScreenAtAllSizes(page, 'editor-new');
 });
 
+test('live document', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openSavedDraft(page);
+  await page.frameLocator('iframe[title="Live document"]').getByText('Oak shelving').first().waitFor();
+  await captureScreen(page, 'editor-live-document');
+  await openFirstLine(page);
+  await captureScreen(page, 'editor-line');
+});
+
 test('first quote', async ({ page }) => {
   await openNewQuote(page, { dataset: 'empty' });
   await captureScreen(page, 'editor-empty');

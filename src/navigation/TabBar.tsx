@@ -4,7 +4,7 @@ import { useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/Icon';
-import { radii, shadows, spacing } from '@/theme/tokens';
+import { getBarShadow, radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import type { TabParamList } from './routes';
@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, styles.corners]}
+      style={[styles.bar, styles.corners, { boxShadow: getBarShadow(colors.border) }]}
     >
       <View style={[StyleSheet.absoluteFill, styles.corners, styles.clip]}>
         {isBlurred && (
@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', left: 0, right: 0, bottom: 0, boxShadow: shadows.bar },
+  bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   corners: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   clip: { overflow: 'hidden' },
   items: { flexDirection: 'row' },

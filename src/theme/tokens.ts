@@ -84,8 +84,12 @@ export const textVariants = {
   tabLabel: { fontSize: 11, lineHeight: 14, fontFamily: fontFamilies.semibold },
 };
 
+/** Returns the shadow of a bottom bar. Its 1 pt outline separates the bar from cards in dark mode. */
+export function getBarShadow(borderColor: string): string {
+  return `0 0 0 1px ${borderColor}, 0 -2px 12px rgba(15, 23, 42, 0.08)`;
+}
+
 export const shadows = {
-  bar: '0 -2px 12px rgba(15, 23, 42, 0.08)',
   raised: '0 1px 3px rgba(15, 23, 42, 0.16)',
   floating: '0 6px 16px rgba(37, 99, 235, 0.3)',
   overlay: '0 6px 20px rgba(15, 23, 42, 0.25)',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
-import { radii, shadows, spacing } from '@/theme/tokens';
+import { getBarShadow, radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { useScreenInsets } from './screenInsets';
@@ -20,6 +20,7 @@ export function BottomBar({ bottomInset, children }: BottomBarProps) {
       style={[
         styles.bar,
         { paddingHorizontal, paddingBottom: bottomInset + spacing.md, backgroundColor: colors.card },
+        { boxShadow: getBarShadow(colors.border) },
       ]}
     >
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
@@ -35,6 +36,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: shadows.bar,
   },
 });

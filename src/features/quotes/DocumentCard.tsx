@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.card,
   },
-  badge: { padding: spacing.xs, borderRadius: radii.full },
+  badge: { width: 22, height: 22, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
 });

@@ -10,7 +10,7 @@ export function createRestartConfirmation(quote: Quote, today: string) {
   const restartedDate = formatShortDate(restartValidity(quote, today).validUntil, today);
   return {
     title: 'This draft is out of date',
-    message: `This draft was valid until ${lapsedDate}. Dated today, it will be valid until ${restartedDate}.`,
+    message: `It was valid until ${lapsedDate}. Dated today, it will be valid until ${restartedDate}.`,
     confirmLabel: 'Restart from today',
   };
 }
