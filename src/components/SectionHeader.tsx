@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_TITLE_FONT_SCALE, MaxFontScaleContext } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -25,7 +26,9 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
       </AppText>
       {action && (
         <View style={styles.action}>
-          <TextButton label={action.label} onPress={action.onPress} />
+          <MaxFontScaleContext value={MAX_TITLE_FONT_SCALE}>
+            <TextButton label={action.label} onPress={action.onPress} />
+          </MaxFontScaleContext>
         </View>
       )}
     </View>
