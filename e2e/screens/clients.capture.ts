@@ -52,7 +52,11 @@ test('clients: detail', async ({ page }) => {
   await captureScreen(page, 'clients-detail-no-match');
   await pressButton(page, 'Archive client');
   await captureScreen(page, 'clients-archive-prompt');
-  await pressButton(page, 'Cancel');
+});
+
+test('clients: editor', async ({ page }) => {
+  await openClients(page, { dataset: 'sample' });
+  await pressButton(page, /^Harbor Studio/);
   await pressButton(page, 'Edit');
   await captureScreenAtAllSizes(page, 'clients-editor');
   await fillField(page, 'Company', 'Harbor Works');

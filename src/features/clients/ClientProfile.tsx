@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Notice } from '@/components/Notice';
 import { type Client, getClientName } from '@/domain/client';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/fontScale';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { ClientContactCard } from './ClientContactCard';
@@ -21,7 +22,13 @@ export function ClientProfile({ client }: ClientProfileProps) {
         <Avatar name={name} isLarge />
         <View style={styles.nameRow}>
           <View style={styles.name}>
-            <AppText role="heading" variant="metric" align="center" numberOfLines={3}>
+            <AppText
+              role="heading"
+              variant="metric"
+              align="center"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {name}
             </AppText>
           </View>

@@ -7,6 +7,7 @@ import { RowText } from '@/components/RowText';
 import type { ClientListItem } from '@/database/clientRepository';
 import { getClientName } from '@/domain/client';
 import { formatCount, joinNonEmpty } from '@/domain/formatting';
+import { useHasRoomForDecoration } from '@/theme/fontScale';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { FavoriteButton } from './FavoriteButton';
@@ -26,6 +27,7 @@ function describeClient({ company, contactName, email, phone, openQuoteCount }: 
 }
 
 export const ClientRow = memo(function ClientRow({ client, isHighlighted, onPress }: ClientRowProps) {
+  const showsAvatar = useHasRoomForDecoration();
   const name = getClientName(client);
   const description = describeClient(client);
   return (
@@ -36,7 +38,7 @@ export const ClientRow = memo(function ClientRow({ client, isHighlighted, onPres
         onPress={() => onPress(client.id)}
         style={styles.row}
       >
-        <Avatar name={name} />
+        {showsAvatar && <Avatar name={name} />}
         <RowText title={name} subtitle={description} />
       </RowPressable>
       <View style={styles.favorite}>

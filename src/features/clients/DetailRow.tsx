@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { rowStyles } from '@/components/RowPressable';
 import { TextButton } from '@/components/TextButton';
+import { useHasRoomForDecoration } from '@/theme/fontScale';
 import { spacing } from '@/theme/tokens';
 
 interface DetailRowProps {
@@ -19,13 +20,16 @@ const MAX_UNCOLLAPSED_LENGTH = 240;
 /** A labelled, selectable text. A long one starts collapsed, so that the quote history stays in reach. */
 export function DetailRow({ icon, label, text }: DetailRowProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const showsIcon = useHasRoomForDecoration();
   const isLong = text.length > MAX_UNCOLLAPSED_LENGTH;
 
   return (
     <View style={rowStyles.row}>
-      <View style={styles.icon}>
-        <Icon name={icon} color="secondaryText" />
-      </View>
+      {showsIcon && (
+        <View style={styles.icon}>
+          <Icon name={icon} color="secondaryText" />
+        </View>
+      )}
       <View style={styles.column}>
         <AppText variant="caption" color="secondaryText">
           {label}

@@ -52,7 +52,7 @@ export function QuoteHistory({ overview: { client, quoteCounts, hasQuotes }, hea
           )}
           <SectionHeader
             title={status ? `${status} quotes` : 'Quote history'}
-            action={status && { label: 'Show all quotes', onPress: () => setStatus(undefined) }}
+            action={status && { label: 'Show all', onPress: () => setStatus(undefined) }}
           />
         </View>
       }

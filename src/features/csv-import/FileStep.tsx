@@ -47,7 +47,7 @@ export function FileStep({ title, onBack, kind, refusal, onChooseFile }: FileSte
             <Notice tone="danger" message={refusal.message} />
           </>
         ) : (
-          <EmptyState icon={icon} title={heading} message="You’ll see a preview before anything is added." />
+          <EmptyState icon={icon} title={heading} message="You’ll see a preview first." />
         )}
         <ListGroup>
           <HintRow icon="file-text" title="Export a CSV file" text={sourceHint} />

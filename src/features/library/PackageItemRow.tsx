@@ -8,7 +8,7 @@ import { formatUnitLabel, joinNonEmpty } from '@/domain/formatting';
 import type { PackageInput, Service } from '@/domain/library';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFontScale } from '@/theme/fontScale';
-import { spacing, textVariants } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import type { PackageFormValues } from './packageFormSchema';
 
@@ -21,14 +21,14 @@ interface PackageItemRowProps {
 
 /** At the default text size. With less room beside the quantity, it wraps below the text. */
 const MIN_TEXT_WIDTH = 110;
-const QUANTITY_WIDTH = 96;
+const QUANTITY_WIDTH = 104;
+/** Skips the field's label, which aligns the button with the input. */
+const REMOVE_BUTTON_OFFSET = 26;
 
 export function PackageItemRow({ control, index, service, onRemove }: PackageItemRowProps) {
   const { formatMoney } = useFormatters();
   const fontScale = useFontScale();
   const price = formatMoney(service.defaultPriceMinor, service.currency);
-  // Skips the field's label, which aligns the button with the input.
-  const removeButtonOffset = (textVariants.small.lineHeight + spacing.sm) * fontScale;
 
   return (
     <View style={styles.row}>
@@ -46,7 +46,7 @@ export function PackageItemRow({ control, index, service, onRemove }: PackageIte
           kind="decimal"
           style={{ width: QUANTITY_WIDTH * fontScale }}
         />
-        <View style={{ marginTop: removeButtonOffset }}>
+        <View style={{ marginTop: REMOVE_BUTTON_OFFSET * fontScale }}>
           <IconButton
             icon="x"
             size={18}

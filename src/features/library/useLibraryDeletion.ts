@@ -23,7 +23,7 @@ function describeCategoryDeletion({ name, serviceCount }: CategoryWithCount): st
   if (serviceCount === 0) {
     return 'It has no services.';
   }
-  return `Its ${formatCount(serviceCount, 'service')} will move to ${UNCATEGORIZED_NAME}. If one’s name is taken there, “(${name})” is added to it.`;
+  return `Its ${formatCount(serviceCount, 'service')} will move to ${UNCATEGORIZED_NAME}. A name that is already taken there gets “(${name})” added.`;
 }
 
 /** Each function asks first, says what else the deletion affects, and calls `onDeleted` on success. */

@@ -61,7 +61,7 @@ describe('PDF style', () => {
     await pressRadio('Classic');
     const classicHtml = getExampleHtml('Classic');
 
-    await pressButton('See full size');
+    await pressButton('Full size');
 
     expect(screen.getByLabelText('Zoomable document')).toHaveProp('html', classicHtml);
   });

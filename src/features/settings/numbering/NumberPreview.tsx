@@ -2,6 +2,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { formatQuoteNumber } from '@/domain/quoteNumber';
 import { useFormatters } from '@/hooks/useFormatters';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/fontScale';
 
 interface NumberPreviewProps {
   /** Undefined while a field is invalid. */
@@ -23,6 +24,8 @@ export function NumberPreview({ numbering }: NumberPreviewProps) {
         variant={number && number.length > MAX_HEADLINE_LENGTH ? 'header' : 'metric'}
         color={number ? 'accent' : 'secondaryText'}
         align="center"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       >
         {number ?? '—'}
       </AppText>

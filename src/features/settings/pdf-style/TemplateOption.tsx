@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { ScalePressable } from '@/components/ScalePressable';
 import type { Template } from '@/domain/documentOptions';
 import { DocumentPage } from '@/features/common/DocumentPage';
+import { MAX_TITLE_FONT_SCALE } from '@/theme/fontScale';
 import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -44,6 +45,7 @@ export function TemplateOption({ template, source, isSelected, onPress }: Templa
           color={isSelected ? 'accent' : 'secondaryText'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.name}
         >
           {template}

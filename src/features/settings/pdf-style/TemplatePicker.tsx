@@ -23,7 +23,7 @@ export function TemplatePicker({ source, onChange }: TemplatePickerProps) {
   }
 
   return (
-    <Section title="Template" action={{ label: 'See full size', onPress: openFullSize }}>
+    <Section title="Template" action={{ label: 'Full size', onPress: openFullSize }}>
       <View role="radiogroup" aria-label="Template" style={styles.options}>
         {TEMPLATES.map((template) => (
           <TemplateOption
