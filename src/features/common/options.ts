@@ -9,7 +9,7 @@ import {
 } from '@/domain/documentOptions';
 
 /** Returns options that are labelled with their own values. */
-export function createOptions<Value extends string>(values: readonly Value[]): Option<Value>[] {
+function createOptions<Value extends string>(values: readonly Value[]): Option<Value>[] {
   return values.map((value) => ({ value, label: value }));
 }
 
