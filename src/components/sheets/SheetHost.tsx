@@ -2,15 +2,18 @@ import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DoubleTapShield } from '../DoubleTapShield';
 import { RegisterSheetContext, TopSheetIdContext } from './sheetStack';
 
 interface SheetHostProps {
   children: ReactNode;
 }
 
+const NO_SHEETS_YET: string[] = [];
+
 /** Renders open sheets above `children`, and hides `children` from screen readers meanwhile. */
 export function SheetHost({ children }: SheetHostProps) {
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const [sheetIds, setSheetIds] = useState(NO_SHEETS_YET);
 
   const registerSheet = useCallback((sheetId: string) => {
     setSheetIds((currentIds) => [...currentIds, sheetId]);
@@ -26,6 +29,7 @@ export function SheetHost({ children }: SheetHostProps) {
           </View>
           <View collapsable={false} style={styles.sheetLayer}>
             <PortalHost name="root" />
+            {sheetIds !== NO_SHEETS_YET && <DoubleTapShield key={sheetIds.join()} />}
           </View>
         </PortalProvider>
       </TopSheetIdContext>

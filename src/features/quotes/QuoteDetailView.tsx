@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DoubleTapShield } from '@/components/DoubleTapShield';
 import { Screen } from '@/components/layout/Screen';
 import { PaneWidthContext } from '@/components/layout/screenInsets';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -44,35 +45,38 @@ export function QuoteDetailView({ detail, pdfActions, onBack, ...recordCallbacks
   const documentCard = <DocumentCard quoteDocument={quoteDocument} isCropped={!hasTwoColumns} />;
 
   return (
-    <Screen
-      title={quote.number}
-      onBack={onBack}
-      headerAction={<QuoteMenu quote={quote} onDelete={deleteQuote} />}
-      footer={!isWide && nextActions}
-      isFullWidth={hasTwoColumns}
-    >
-      <ScreenScrollView>
-        <View style={hasTwoColumns && styles.columns}>
-          {hasTwoColumns && <View style={styles.documentColumn}>{documentCard}</View>}
-          <View style={[styles.summary, hasTwoColumns && styles.summaryColumn]}>
-            <QuoteHeadline quoteDocument={quoteDocument} />
-            {isWide && nextActions}
-            <ActionTiles status={quote.status} {...actionProps} />
-            {!hasCompanyName && <CompanyBanner />}
-            <OpenQuoteActions status={quote.status} statusActions={statusActions} />
-            {!hasTwoColumns && documentCard}
-            <ActivityLog entries={activityEntries} />
+    <>
+      <Screen
+        title={quote.number}
+        onBack={onBack}
+        headerAction={<QuoteMenu quote={quote} onDelete={deleteQuote} />}
+        footer={!isWide && nextActions}
+        isFullWidth={hasTwoColumns}
+      >
+        <ScreenScrollView>
+          <View style={hasTwoColumns && styles.columns}>
+            {hasTwoColumns && <View style={styles.documentColumn}>{documentCard}</View>}
+            <View style={[styles.summary, hasTwoColumns && styles.summaryColumn]}>
+              <QuoteHeadline quoteDocument={quoteDocument} />
+              {isWide && nextActions}
+              <ActionTiles status={quote.status} {...actionProps} />
+              {!hasCompanyName && <CompanyBanner />}
+              <OpenQuoteActions status={quote.status} statusActions={statusActions} />
+              {!hasTwoColumns && documentCard}
+              <ActivityLog entries={activityEntries} />
+            </View>
           </View>
-        </View>
-      </ScreenScrollView>
-      {statusActions.isSelectingItems && (
-        <AcceptedItemsSheet
-          quote={quote}
-          onAccept={statusActions.acceptWithItems}
-          onClose={statusActions.cancelItemSelection}
-        />
-      )}
-    </Screen>
+        </ScreenScrollView>
+        {statusActions.isSelectingItems && (
+          <AcceptedItemsSheet
+            quote={quote}
+            onAccept={statusActions.acceptWithItems}
+            onClose={statusActions.cancelItemSelection}
+          />
+        )}
+      </Screen>
+      <DoubleTapShield key={quote.status} />
+    </>
   );
 }
 
