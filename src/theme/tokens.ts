@@ -69,6 +69,8 @@ export const sizes = {
   maxColumnWidth: 640,
   /** From this window width, screens show two panes. */
   wideLayoutWidth: 900,
+  /** A large phone in landscape is as wide as a tablet, but lower than this. */
+  wideLayoutHeight: 500,
 };
 
 export const fontFamilies = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };

@@ -3,5 +3,6 @@ import { useWindowDimensions } from 'react-native';
 import { sizes } from './tokens';
 
 export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= sizes.wideLayoutWidth;
+  const { width, height } = useWindowDimensions();
+  return width >= sizes.wideLayoutWidth && height >= sizes.wideLayoutHeight;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
@@ -13,19 +13,30 @@ interface SplitViewProps {
   primaryWidth?: number;
 }
 
-/** Two Screens side by side. The primary pane stays mounted across rotation, so it keeps its state. */
+/** Two Screens side by side. Both stay mounted across rotation, so they keep their state. */
 export function SplitView({ primaryPane, secondaryPane, primaryWidth = 400 }: SplitViewProps) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const isSplit = useIsWideLayout() && secondaryPane !== null;
+  const [hasBeenSplit, setHasBeenSplit] = useState(false);
+  if (isSplit && !hasBeenSplit) {
+    setHasBeenSplit(true);
+  }
 
   return (
     <View style={styles.row}>
       <View style={isSplit ? { width: primaryWidth } : styles.fill}>
         <PaneWidthContext value={isSplit ? primaryWidth : null}>{primaryPane}</PaneWidthContext>
       </View>
-      {isSplit && (
-        <View style={[styles.fill, styles.secondaryPane, { borderColor: colors.border }]}>
+      {hasBeenSplit && (
+        <View
+          style={[
+            styles.fill,
+            styles.secondaryPane,
+            { borderColor: colors.border },
+            !isSplit && styles.hidden,
+          ]}
+        >
           <PaneWidthContext value={width - primaryWidth}>{secondaryPane}</PaneWidthContext>
         </View>
       )}
@@ -36,5 +47,6 @@ export function SplitView({ primaryPane, secondaryPane, primaryWidth = 400 }: Sp
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   secondaryPane: { borderLeftWidth: 1 },
 });

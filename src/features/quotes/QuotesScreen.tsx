@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
@@ -11,25 +11,20 @@ import { QuoteFilterBar } from './QuoteFilterBar';
 import { QuoteListPane } from './QuoteListPane';
 import { useQuoteFilter } from './useQuoteFilter';
 import { useQuoteList } from './useQuoteList';
+import { useQuoteSelection } from './useQuoteSelection';
 
 export function QuotesScreen({ navigation, route }: TabScreenProps<'Quotes'>) {
   const isWide = useIsWideLayout();
   const { filter, resetCount, changeFilter, resetFilter } = useQuoteFilter(route.params?.request);
   const list = useQuoteList(filter);
-  const [selectedQuoteId, setSelectedQuoteId] = useState<string>();
-
-  // The default selection is stored, so that the pane keeps its quote when an action reorders or filters the list.
-  const firstQuoteId = list.read.data?.[0]?.id;
-  if (isWide && selectedQuoteId === undefined && firstQuoteId !== undefined) {
-    setSelectedQuoteId(firstQuoteId);
-  }
+  const { selectedQuoteId, setSelectedQuoteId } = useQuoteSelection(list.read.data, route.params?.request);
 
   const openQuote = useCallback(
     (quoteId: string) => {
       setSelectedQuoteId(quoteId);
       if (!isWide) navigation.navigate('QuoteDetail', { quoteId });
     },
-    [isWide, navigation],
+    [isWide, navigation, setSelectedQuoteId],
   );
 
   const detailPane = selectedQuoteId ? (

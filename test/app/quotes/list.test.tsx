@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getActivity, getHeadline, seedClientQuote } from './quoteFixtures';
+import { buildContentWithOptions, getActivity, getHeadline, seedClientQuote } from './quoteFixtures';
 import { renderApp } from '../../renderApp';
 import { seedQuote } from '../../seeds';
 import {
@@ -10,6 +10,7 @@ import {
   openTab,
   pressButton,
   pressRadio,
+  pressControl,
   resizeWindow,
 } from '../../userActions';
 
@@ -200,6 +201,36 @@ describe('the wide layout', () => {
     await resizeWindow(1180, 820);
 
     expect(screen.getByRole('heading', { name: 'Q-2027-0001' })).toBeOnTheScreen();
+  });
+
+  it('keeps a choice of optional items across a rotation', async () => {
+    await openWideList((repositories) => seedClientQuote(repositories, 'Sent', buildContentWithOptions()));
+    await pressButton('Mark accepted');
+    await pressControl('checkbox', /^Lighting/);
+
+    await resizeWindow(820, 1180);
+
+    expect(screen.getByRole('checkbox', { name: /^Lighting/ })).toBeChecked();
+  });
+
+  it('selects the first quote behind a Dashboard figure', async () => {
+    await openWideList(async (repositories) => {
+      await seedClientQuote(repositories, 'Sent', { validityDays: 3 });
+      await seedQuote(repositories);
+    });
+    await openTab('Dashboard');
+
+    await pressButton('1 expiring soon');
+
+    expect(screen.getByRole('heading', { name: 'Q-2027-0001' })).toBeOnTheScreen();
+  });
+
+  it('is not used on a phone in landscape', async () => {
+    await openList();
+
+    await resizeWindow(932, 430);
+
+    expect(screen.queryByRole('heading', { name: 'Q-2027-0003' })).toBeNull();
   });
 
   it('keeps showing a quote whose new status the filter excludes', async () => {
