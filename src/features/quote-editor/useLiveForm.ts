@@ -23,12 +23,21 @@ export function useLiveForm<Values extends FieldValues, Output>(
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
 
   function applyValues(values: FieldValues) {
-    const validEntries = Object.entries(schema.shape).flatMap(([name, fieldSchema]) => {
+    const changes: FieldValues = {};
+    let isEveryFieldValid = true;
+    for (const [name, fieldSchema] of Object.entries(schema.shape)) {
       const result = fieldSchema.safeParse(values[name]);
-      return result.success ? [[name, result.data]] : [];
-    });
-    setHasInvalidField(validEntries.length < Object.keys(schema.shape).length);
-    const edit = createEdit(Object.fromEntries(validEntries));
+      const initialValue: unknown = fieldSchema.safeParse(form.formState.defaultValues?.[name]).data;
+      isEveryFieldValid &&= result.success;
+      if (result.success) {
+        changes[name] = result.data;
+      } else if (typeof initialValue === 'number') {
+        // The last valid text of a number is a wrong value: "1,250" is typed through "1,25".
+        changes[name] = initialValue;
+      }
+    }
+    setHasInvalidField(!isEveryFieldValid);
+    const edit = createEdit(changes as Partial<Output>);
     setRefusalMessage(catchRefusal(() => dispatch(edit)).refusalMessage);
   }
 

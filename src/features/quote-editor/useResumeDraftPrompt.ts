@@ -18,7 +18,7 @@ export function useResumeDraftPrompt(): void {
   useEffect(() => {
     async function offerDraft() {
       const draft = await repositories.editorDrafts.getEditorDraft();
-      const answer = draft && (await askAboutDraft(prompter, draft, 'Not now'));
+      const answer = draft && (await askAboutDraft(repositories, prompter, draft, 'Not now'));
       if (answer === 'resume') {
         navigation.navigate('QuoteEditor', { resumeDraft: true });
       } else if (answer === 'discard') {

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildClientInput } from '../../builders';
 import { createServices, launchApp, renderApp } from '../../renderApp';
-import { flushUpdates, openTab, pressButton, pressControl, pressRadio } from '../../userActions';
+import { mockSystemBack } from '../../systemBack';
+import { openTab, pressButton, pressControl, pressRadio } from '../../userActions';
 
 const CLIENT_CSV = `Company,Contact name,Email
 Birch & Vine,Nora Quinn,nora@birchvine.example
@@ -161,11 +161,7 @@ describe('import', () => {
 describe('going back', () => {
   /** Starts an import that waits at its first INSERT until `resumeImport` is called. */
   async function startSuspendedImport() {
-    const backListeners = new Set();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      backListeners.add(listener);
-      return { remove: () => backListeners.delete(listener) };
-    });
+    const pressSystemBack = mockSystemBack();
     let resumeImport;
     const resumption = new Promise((resolve) => (resumeImport = resolve));
     const services = await createServices();
@@ -185,14 +181,8 @@ describe('going back', () => {
     await chooseFile(services, CLIENT_CSV);
     await pressButton('Import 3 clients');
 
-    async function pressSystemBack() {
-      act(() => void [...backListeners].reverse().some((listener) => listener()));
-      await flushUpdates();
-    }
     return { resumeImport, pressSystemBack };
   }
-
-  afterEach(() => BackHandler.addEventListener.mockRestore());
 
   it('is blocked while the import runs', async () => {
     const { pressSystemBack } = await startSuspendedImport();

@@ -13,6 +13,7 @@ import {
 import { buildClientInput, buildQuote } from '../../builders';
 import { launchApp, renderApp, restartApp, withRepositories } from '../../renderApp';
 import { seedQuote } from '../../seeds';
+import { mockSystemBack } from '../../systemBack';
 import { fillField, findField, flushUpdates, openTab, pressButton, resizeWindow } from '../../userActions';
 
 const OFFER_TITLE = 'Continue your unsaved quote?';
@@ -86,6 +87,16 @@ describe('leaving', () => {
     await pressButton('Keep editing');
 
     expect(await findField('Title')).toHaveDisplayValue('Kitchen');
+  });
+
+  it('asks before the system back button discards changes', async () => {
+    const pressSystemBack = mockSystemBack();
+    await openNewQuote();
+    await fillField('Title', 'Kitchen');
+
+    await pressSystemBack();
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('stores nothing and uses no number on Discard', async () => {
@@ -164,6 +175,26 @@ describe('after the app is killed', () => {
     await pressButton('Continue editing');
 
     expect(getLineLabels()).toEqual(['Skirting, 1 × $19.90, $19.90']);
+  });
+
+  it('does not restore the start of an ambiguous price', async () => {
+    const services = await openNewQuote();
+    await pressButton('Custom item');
+    await fillField('Name', 'Skirting');
+    await fillField('Unit price', '1,25');
+    await fillField('Unit price', '1,250');
+    await restartApp(services);
+    await pressButton('Continue editing');
+
+    expect(getLineLabels()).toEqual(['Skirting, 1 × $0.00, $0.00']);
+  });
+
+  it('names the client of the offered draft', async () => {
+    const services = await openNewQuote(seedLibrary);
+    await pressButton('Harbor Studio');
+    await restartApp(services);
+
+    expect(await screen.findByText(/^You were writing a quote for Harbor Studio/)).toBeOnTheScreen();
   });
 
   it('restores what was typed in the open notes sheet of a saved quote', async () => {

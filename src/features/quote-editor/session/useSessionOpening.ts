@@ -37,7 +37,7 @@ export function useSessionOpening({ navigation, route }: StackScreenProps<'Quote
     // Only one draft is persisted, and this editor's autosave would replace it.
     const draft = await repositories.editorDrafts.getEditorDraft();
     if (draft) {
-      const answer = resumeDraft ? 'resume' : await askAboutDraft(prompter, draft, 'Cancel');
+      const answer = resumeDraft ? 'resume' : await askAboutDraft(repositories, prompter, draft, 'Cancel');
       if (answer === 'resume') return readResumedStart(repositories, draft, ids);
       if (answer === null || !(await discardDraft())) return 'cancelled';
     }
