@@ -1,15 +1,25 @@
 import { useContext } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { MaxFontScaleContext } from '@/theme/fontScale';
 import { type ColorName, fontFamilies, textVariants } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+type TextVariant = keyof typeof textVariants;
+
 export interface AppTextProps extends TextProps {
-  variant?: keyof typeof textVariants;
+  variant?: TextVariant;
   weight?: keyof typeof fontFamilies;
   color?: ColorName;
   align?: 'center' | 'right';
+}
+
+/** Inter's own line height, as a multiple of the font size. */
+const NATURAL_LINE_HEIGHT = 1.21;
+
+/** iOS does not shrink a fixed `lineHeight` with the font, and can then draw it at 4 pt. Padding replaces it. */
+function getFittedStyle({ lineHeight, ...style }: (typeof textVariants)[TextVariant]): TextStyle {
+  return { ...style, paddingVertical: (lineHeight - style.fontSize * NATURAL_LINE_HEIGHT) / 2 };
 }
 
 export function AppText({
@@ -27,7 +37,7 @@ export function AppText({
       maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
-        textVariants[variant],
+        textProps.adjustsFontSizeToFit ? getFittedStyle(textVariants[variant]) : textVariants[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         style,

@@ -40,7 +40,8 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
           >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
+            {/* Android drops the corner radius of a flattened view that gains a background. */}
+            <View collapsable={false} style={[styles.segment, isSelected && selectedStyle]}>
               <AppText
                 variant="small"
                 weight="semibold"

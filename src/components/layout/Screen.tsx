@@ -11,6 +11,7 @@ import { BottomBar } from './BottomBar';
 import { FloatingButton } from './FloatingButton';
 import { ScreenHeader } from './ScreenHeader';
 import { PaneWidthContext, ScreenInsetsContext } from './screenInsets';
+import { useIsKeyboardCrowding } from './useIsKeyboardCrowding';
 
 interface ScreenProps {
   /** Without a title, the screen has no header. */
@@ -40,6 +41,7 @@ export function Screen({
   const windowWidth = useWindowDimensions().width;
   const width = useContext(PaneWidthContext) ?? windowWidth;
   const bottomInset = useContext(BottomTabBarHeightContext) ?? safeArea.bottom;
+  const hidesFooter = useIsKeyboardCrowding();
 
   const edgeInset = Math.max(safeArea.left, safeArea.right);
   const columnInset = isFullWidth ? 0 : (width - sizes.maxColumnWidth) / 2;
@@ -62,7 +64,7 @@ export function Screen({
           <ScreenHeader title={title} onBack={onBack} action={headerAction} edgeInset={edgeInset} />
         )}
         <View style={styles.fill}>{children}</View>
-        {footer ? <BottomBar bottomInset={bottomInset}>{footer}</BottomBar> : null}
+        {footer && !hidesFooter ? <BottomBar bottomInset={bottomInset}>{footer}</BottomBar> : null}
         {floatingAction && (
           <FloatingButton
             {...floatingAction}

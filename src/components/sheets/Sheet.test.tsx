@@ -1,8 +1,9 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { mockSystemBack } from '../../../test/systemBack';
 import { Button } from '../Button';
 import { PromptProvider } from './PromptProvider';
 import { Sheet } from './Sheet';
@@ -41,15 +42,11 @@ it('hides the screen behind it from screen readers', async () => {
 
 it('closes only the top sheet on Android back', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  const backHandlers = new Set();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-    backHandlers.add(handler);
-    return { remove: () => backHandlers.delete(handler) };
-  });
+  const pressSystemBack = mockSystemBack();
   await renderAsync(<NestedSheets />);
   await pressButton('Open second');
 
-  await act(async () => backHandlers.forEach((handler) => handler()));
+  await pressSystemBack();
 
   expect(getVisibleTitles()).toEqual(['First']);
 });
@@ -78,4 +75,12 @@ it('pads its content by the height of the keyboard', async () => {
   await renderAsync(<NestedSheets />);
 
   expect(screen.UNSAFE_root.findAll((node) => node.props.style?.paddingBottom === 312)).not.toEqual([]);
+});
+
+it('hides its header while the keyboard leaves room for one field only', async () => {
+  jest.mocked(useKeyboardState).mockImplementation((select) => select({ isVisible: true, height: 660 }));
+
+  await renderAsync(<NestedSheets />);
+
+  expect(getVisibleTitles()).toEqual([]);
 });

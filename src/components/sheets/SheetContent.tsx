@@ -9,6 +9,7 @@ import { sizes, spacing } from '@/theme/tokens';
 import { AppText } from '../AppText';
 import { FieldScrollView } from '../forms/FieldScrollView';
 import { IconButton } from '../IconButton';
+import { useIsKeyboardCrowding } from '../layout/useIsKeyboardCrowding';
 import { Separator } from '../Separator';
 import { SHEET_HANDLE_HEIGHT } from './SheetHandle';
 
@@ -41,13 +42,14 @@ export function SheetContent({
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const maxHeight = useWindowDimensions().height - safeArea.top - SHEET_HANDLE_HEIGHT - spacing.sm;
+  const hidesBars = useIsKeyboardCrowding();
   // The padding grows the sheet by the keyboard's height, which lifts its content above the keyboard.
   const paddingBottom = Math.max(keyboardHeight, safeArea.bottom) + spacing.md;
 
   return (
     <View style={{ maxHeight, height: layout === 'list' ? maxHeight : undefined, paddingBottom }}>
       <MaxFontScaleContext value={MAX_TITLE_FONT_SCALE}>
-        <View style={styles.header}>
+        <View style={[styles.header, hidesBars && styles.hidden]}>
           <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
@@ -67,7 +69,7 @@ export function SheetContent({
         </FieldScrollView>
       )}
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        {footer ? <View style={styles.bar}>{footer}</View> : null}
+        {footer && !hidesBars ? <View style={styles.bar}>{footer}</View> : null}
       </MaxFontScaleContext>
     </View>
   );
@@ -75,6 +77,7 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { useIsKeyboardCrowding } from '@/components/layout/useIsKeyboardCrowding';
 import { MAX_BAR_FONT_SCALE } from '@/theme/fontScale';
 
 import { TotalsPanel } from './pricing/TotalsPanel';
@@ -19,11 +19,9 @@ const MIN_HEIGHT_FOR_TOTALS = 480;
 const MIN_FULL_SIZE_WIDTH = 295;
 
 export function EditorFooter({ onSave }: EditorFooterProps) {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isCompact = width / Math.min(fontScale, MAX_BAR_FONT_SCALE) < MIN_FULL_SIZE_WIDTH;
-  const hidesTotals = useKeyboardState(
-    (keyboard) => keyboard.isVisible && height - keyboard.height < MIN_HEIGHT_FOR_TOTALS,
-  );
+  const hidesTotals = useIsKeyboardCrowding(MIN_HEIGHT_FOR_TOTALS);
 
   return (
     <>
