@@ -19,12 +19,14 @@ function injectStatementFaults(connection: SqlConnection, parameters: URLSearchP
   return {
     ...connection,
     async executeSql(sql, values) {
+      // Read from the current URL, so that a fault can start after the screens that lead to another have loaded.
+      const readFault = new URLSearchParams(location.search).get('reads');
       const isScreenRead = /^\s*select\b/i.test(sql) && !isInTransaction && !LAUNCH_TABLE_PATTERN.test(sql);
       if (parameters.get('writes') === 'fail' && hasUserInput && isWriteStatement(sql)) {
         throw new Error('Injected fault: writes=fail');
       }
-      if (parameters.get('reads') === 'fail' && isScreenRead) throw new Error('Injected fault: reads=fail');
-      if (parameters.get('reads') === 'slow' && isScreenRead) {
+      if (readFault === 'fail' && isScreenRead) throw new Error('Injected fault: reads=fail');
+      if (readFault === 'slow' && isScreenRead) {
         await new Promise((resolve) => setTimeout(resolve, SLOW_READ_DELAY_MILLISECONDS));
       }
       const rows = await connection.executeSql(sql, values);

@@ -12,3 +12,8 @@ textarea {
   position: static !important;
   transform: none !important;
 }
+
+/* A browser would scroll the clipping container of a sheet to a field that is focused while the sheet slides in. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
