@@ -10,6 +10,6 @@ module.exports = {
   project: ['**/*.{js,ts,tsx}'],
   // A type that appears in its own file's exported signatures is part of that file's interface.
   ignoreExportsUsedInFile: { interface: true, type: true },
-  // knip assumes expo-updates in every Expo app, and does not read Playwright's webServer command.
-  ignoreDependencies: ['expo-updates', 'serve'],
+  // knip assumes expo-updates in every Expo app, and reads neither Babel's presets nor Playwright's webServer.
+  ignoreDependencies: ['babel-preset-expo', 'expo-updates', 'serve'],
 };

@@ -20,8 +20,8 @@ it.each([
   ['{SEQ:0}', 'Write the counter as {SEQ:n}, with n from 1 to 10.'],
   ['{SEQ:11}', 'Write the counter as {SEQ:n}, with n from 1 to 10.'],
   ['{SEQ:4', 'Write the counter as {SEQ:n}, with n from 1 to 10.'],
-  ['{DD}-{SEQ:4}', '{DD} is not a token. Use {YYYY}, {YY}, {MM} or {SEQ:4}.'],
-  ['{SEQ:4}}', '} is not a token. Use {YYYY}, {YY}, {MM} or {SEQ:4}.'],
+  ['{DD}-{SEQ:4}', '{DD} can’t be filled in. Use {YYYY}, {YY}, {MM} or {SEQ:4}.'],
+  ['{SEQ:4}}', '} can’t be filled in. Use {YYYY}, {YY}, {MM} or {SEQ:4}.'],
 ])('refuses the format "%s" with its reason', (numberFormat, expectedMessage) => {
   expect(numberFormatSchema.safeParse(numberFormat).error.issues[0].message).toBe(expectedMessage);
 });

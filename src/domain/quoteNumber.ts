@@ -12,7 +12,7 @@ function findNumberFormatError(numberFormat: string): string | null {
     return 'Write the counter as {SEQ:n}, with n from 1 to 10.';
   }
   if (unknownToken) {
-    return `${unknownToken} is not a token. Use {YYYY}, {YY}, {MM} or {SEQ:4}.`;
+    return `${unknownToken} can’t be filled in. Use {YYYY}, {YY}, {MM} or {SEQ:4}.`;
   }
   if (!numberFormat.match(SEQUENCE_TOKEN)) {
     return 'Add a counter such as {SEQ:4}, so that every number is different.';

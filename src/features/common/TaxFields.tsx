@@ -60,7 +60,7 @@ export function TaxFields<Values extends TaxFormValues, Output>({ control }: Tax
       <FormSwitchRow
         {...bindField('pricesIncludeTax')}
         label="Prices include tax"
-        description="Tax is shown, but not added to the total"
+        description="When on, tax is not added on top"
       />
     </>
   );

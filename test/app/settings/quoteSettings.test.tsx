@@ -177,7 +177,7 @@ describe('Numbering', () => {
 
   it.each([
     ['Format', 'Q-{YYYY}', 'Add a counter such as {SEQ:4}, so that every number is different.'],
-    ['Format', '{DD}-{SEQ:4}', '{DD} is not a token. Use {YYYY}, {YY}, {MM} or {SEQ:4}.'],
+    ['Format', '{DD}-{SEQ:4}', '{DD} can’t be filled in. Use {YYYY}, {YY}, {MM} or {SEQ:4}.'],
     ['Next number', '0', 'Enter a number from 1 to 9999999999.'],
   ])('says at once why %s %s is refused', async (label, text, expectedError) => {
     await openSettingsRow('Numbering');
