@@ -7,7 +7,11 @@ const QUIET_PERIOD_MS = 700;
 export function trackActivity() {
   const activity = (globalThis.activity = { startTime: 0, lastChangeTime: 0 });
   addEventListener('pointerup', () => (activity.startTime = performance.now()), true);
-  new MutationObserver(() => (activity.lastChangeTime = performance.now())).observe(document, {
+  // Removals are ignored, because the double tap shield leaves long after the content has appeared.
+  const addsContent = (mutation) => mutation.addedNodes.length > 0 || mutation.type === 'characterData';
+  new MutationObserver((mutations) => {
+    if (mutations.some(addsContent)) activity.lastChangeTime = performance.now();
+  }).observe(document, {
     childList: true,
     characterData: true,
     subtree: true,

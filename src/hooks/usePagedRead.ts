@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useRef, useState } from 'react';
 
 import type { Repositories } from '@/database/openRepositories';
 import type { Page, PageRequest } from '@/database/paging';
@@ -16,6 +17,7 @@ export function usePagedRead<Item>(
   readPage: ReadPageFunction<Item>,
 ): Read<Item[]> & { loadNextPage: () => void } {
   const { repositories } = useDataStore();
+  const navigation = useContext(NavigationContext);
   const loadedRef = useRef({ readPage, itemCount: PAGE_SIZE });
 
   const readLoadedItems = useCallback(() => {
@@ -29,7 +31,8 @@ export function usePagedRead<Item>(
   const page = appended && appended.firstPage === firstPage ? appended.mergedPage : firstPage;
 
   async function loadNextPage() {
-    if (!firstPage || !page?.nextCursor) {
+    // A hidden list can have rows of zero height, which would reach its end again after every page.
+    if (!firstPage || !page?.nextCursor || navigation?.isFocused() === false) {
       return;
     }
     try {

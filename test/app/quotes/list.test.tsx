@@ -91,14 +91,16 @@ describe('the list', () => {
     expect(await findField('Search quotes')).toHaveDisplayValue('');
   });
 
-  it('loads the next page at the end of the list', async () => {
+  async function openLongList() {
     await openList(async (repositories) => {
       for (let index = 0; index < 35; index += 1) await seedQuote(repositories);
     });
-    expect(getListedNumbers()).not.toContain('Q-2027-0001');
+    return screen.getByRole('button', { name: /^Q-2027-0035/ });
+  }
 
+  async function scrollToEnd(row) {
     for (const y of [1000, 1250]) {
-      fireEvent.scroll(screen.getAllByRole('button', { name: /^Q-2027-/ })[0], {
+      fireEvent.scroll(row, {
         nativeEvent: {
           contentOffset: { x: 0, y },
           contentSize: { width: 390, height: 2100 },
@@ -107,8 +109,24 @@ describe('the list', () => {
       });
       await flushUpdates();
     }
+  }
+
+  it('loads the next page at the end of the list', async () => {
+    const row = await openLongList();
+    expect(getListedNumbers()).not.toContain('Q-2027-0001');
+
+    await scrollToEnd(row);
 
     expect(getListedNumbers()).toContain('Q-2027-0001');
+  });
+
+  it('loads no page while another screen covers the list', async () => {
+    const row = await openLongList();
+    await pressButton('New quote');
+
+    await scrollToEnd(row);
+
+    expect(screen.queryByLabelText(/^Q-2027-0001/, { includeHiddenElements: true })).toBeNull();
   });
 
   it('expires a lapsed quote when it regains focus', async () => {
