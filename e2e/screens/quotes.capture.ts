@@ -45,7 +45,7 @@ test('quote list in a narrow split view', async ({ page }) => {
 test('sent quote', async ({ page }) => {
   await openQuote(page, /Reception refit/);
   await captureScreenAtAllSizes(page, 'quote-detail-sent');
-  await page.getByText('Quote created').scrollIntoViewIfNeeded();
+  await page.getByText('Quote created').filter({ visible: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'quote-detail-activity');
   await pressButton(page, 'Open document');
   await captureScreen(page, 'quote-detail-document');
