@@ -27,14 +27,14 @@ export function useLiveForm<Values extends FieldValues, Output>(
     let isEveryFieldValid = true;
     for (const [name, fieldSchema] of Object.entries(schema.shape)) {
       const result = fieldSchema.safeParse(values[name]);
-      const initialValue: unknown = fieldSchema.safeParse(form.formState.defaultValues?.[name]).data;
-      isEveryFieldValid &&= result.success;
       if (result.success) {
         changes[name] = result.data;
-      } else if (typeof initialValue === 'number') {
-        // The last valid text of a number is a wrong value: "1,250" is typed through "1,25".
-        changes[name] = initialValue;
+        continue;
       }
+      isEveryFieldValid = false;
+      // The last valid text of a number is a wrong value: "1,250" is typed through "1,25".
+      const initialValue: unknown = fieldSchema.safeParse(form.formState.defaultValues?.[name]).data;
+      if (typeof initialValue === 'number') changes[name] = initialValue;
     }
     setHasInvalidField(!isEveryFieldValid);
     const edit = createEdit(changes as Partial<Output>);
